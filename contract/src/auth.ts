@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { endpoint } from './endpoint';
+
+/** The OAuth 2 code flow, with PKCE. Its routes speak HTML and forms, so they are not endpoints. */
+export const signIn = {
+  clientId: 'folds',
+  authorizePath: '/auth/authorize',
+  sessionPath: '/auth/session',
+  /** Takes `redirect_uri`, and returns there once the password is changed. */
+  changePasswordPath: '/auth/password',
+  phoneReturnUrl: 'folds://auth',
+  webReturnPath: '/app/auth',
+} as const;
+
+export const tokens = z.object({
+  access_token: z.string(),
+  token_type: z.literal('Bearer'),
+  expires_in: z.number(),
+  refresh_token: z.string(),
+});
+export type Tokens = z.infer<typeof tokens>;
+
+export const authApi = {
+  signOut: endpoint({
+    method: 'DELETE',
+    path: signIn.sessionPath,
+    summary: 'Sign out, which also unregisters the device',
+  }),
+};

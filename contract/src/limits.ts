@@ -1,0 +1,30 @@
+/** Every limit that a person can meet. Lengths count characters as people see them. */
+export const limits = {
+  displayName: 40,
+  foldName: 40,
+  itemName: 60,
+  tripName: 60,
+  careNote: 500,
+  loanMessage: 300,
+  incidentText: 1000,
+  search: 60,
+  /** A family emoji takes 25 bytes, so this admits any real text and no tower of accents. */
+  bytesPerCharacter: 40,
+
+  foldMembers: 50,
+  inviteHours: 168,
+  inviteCodeLength: 8,
+  foldsPerAccount: 50,
+  itemsPerAccount: 5000,
+
+  photoBytes: 25 * 1024 * 1024,
+  photoPixels: 100_000_000,
+  /** The longer edge of a stored photo, and so the size that the app shrinks to. */
+  photoEdge: 1600,
+  photoBytesPerAccount: 2 * 1024 * 1024 * 1024,
+  incidentPhotos: 4,
+  incidentDays: 7,
+
+  pageSize: 50,
+  maxPageSize: 100,
+} as const;
