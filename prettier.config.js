@@ -4,5 +4,6 @@ export default {
   bracketSameLine: true,
   trailingComma: 'es5',
   plugins: ['prettier-plugin-tailwindcss'],
+  tailwindConfig: './mobile/tailwind.config.ts',
   tailwindFunctions: ['clsx'],
 };

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** True for whatever a Sheet holds. */
+export const InSheet = createContext(false);

@@ -1,0 +1,61 @@
+import { Overlay } from '@gluestack-ui/overlay';
+import {
+  NavigationContainerRefContext,
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
+import { QueryClientContext } from '@tanstack/react-query';
+import { type PropsWithChildren, use, useEffect, useEffectEvent, useId } from 'react';
+import { BackHandler, Keyboard, View } from 'react-native';
+
+import { pushLayer, useLayers } from '@/stores/layers';
+
+export interface LayerProps extends PropsWithChildren {
+  label: string;
+  /** Called on Android's Back, the screen reader's escape gesture, or the Escape key. */
+  onRequestClose: () => void;
+}
+
+/**
+ * Covers the app while mounted. It is a portal and not a Modal, because iOS cannot show a second
+ * Modal or the photo picker while one is closing. A portal drops contexts, so they are carried over.
+ */
+export function Layer({ label, onRequestClose, children }: LayerProps) {
+  const id = useId();
+  const isTop = useLayers(({ ids }) => ids.at(-1) === id);
+  const requestClose = useEffectEvent(onRequestClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    const removeLayer = pushLayer(id);
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => {
+      back.remove();
+      removeLayer();
+    };
+  }, [id]);
+
+  return (
+    <Overlay isOpen isKeyboardDismissable={false}>
+      <QueryClientContext value={use(QueryClientContext)}>
+        <NavigationContainerRefContext value={use(NavigationContainerRefContext)}>
+          <NavigationContext value={use(NavigationContext)}>
+            <NavigationRouteContext value={use(NavigationRouteContext)}>
+              <View
+                role="dialog"
+                aria-label={label}
+                aria-hidden={!isTop}
+                onAccessibilityEscape={onRequestClose}
+                className="flex-1">
+                {children}
+              </View>
+            </NavigationRouteContext>
+          </NavigationContext>
+        </NavigationContainerRefContext>
+      </QueryClientContext>
+    </Overlay>
+  );
+}

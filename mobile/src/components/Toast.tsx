@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+
+import { hideToast, type ToastMessage } from '@/stores/toasts';
+import { shadows } from '@/theme/tokens';
+
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { toneIcons } from './toneIcons';
+
+const look = 'flex-row items-center gap-3 rounded-card border border-line bg-card px-4 py-3';
+
+export function Toast({ message, tone = 'neutral', onPress }: ToastMessage) {
+  const content = (
+    <>
+      <Icon name={toneIcons[tone]} size={22} color={tone} />
+      <Text variant="label" className="flex-1">
+        {message}
+      </Text>
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View className={look} style={[shadows.floating, { pointerEvents: 'none' }]}>
+        {content}
+      </View>
+    );
+  }
+
+  const open = () => {
+    hideToast();
+    onPress();
+  };
+  return (
+    <Tappable className={look} style={[shadows.floating, { pointerEvents: 'auto' }]} onPress={open}>
+      {content}
+      <Icon name="chevron-forward" size={18} color="muted" />
+    </Tappable>
+  );
+}

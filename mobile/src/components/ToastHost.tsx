@@ -1,0 +1,55 @@
+import { createToastHook } from '@gluestack-ui/toast';
+import { type PropsWithChildren, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { hideToast, useToasts } from '@/stores/toasts';
+import { columnWidth, headerBarHeight } from '@/theme/tokens';
+
+import { Toast } from './Toast';
+
+const styles = StyleSheet.create({ seeThrough: { pointerEvents: 'box-none' } });
+
+/** Long enough to read, and longer when there is something to tap. */
+const duration = (message: string, tappable: boolean) =>
+  Math.max(tappable ? 8000 : 4000, message.length * 70);
+
+/** A live region under the header's buttons, which stays mounted so that changes are read out. */
+function ToastRegion({ children }: PropsWithChildren) {
+  const { width } = useWindowDimensions();
+  return (
+    <View
+      id="toasts"
+      role="status"
+      className="px-4"
+      style={[
+        styles.seeThrough,
+        { width: Math.min(width, columnWidth), paddingTop: headerBarHeight + 4 },
+      ]}>
+      {children}
+    </View>
+  );
+}
+
+// With no presence animation the library keeps our one slot mounted, and the store says what is in it.
+const useToast = createToastHook(ToastRegion, null);
+
+/** Draws the toast that `showToast` last asked for. */
+export function ToastHost() {
+  const { show } = useToast();
+  const toast = useToasts((state) => state.current);
+
+  useEffect(() => {
+    show({
+      id: 'toast',
+      placement: 'top',
+      duration: null,
+      render: () => toast && <Toast {...toast} />,
+    });
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, duration(toast.message, Boolean(toast.onPress)));
+    return () => clearTimeout(timer);
+  }, [show, toast]);
+
+  return null;
+}

@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+
+import type { Tone } from '@/theme/tokens';
+
+export interface ToastMessage {
+  message: string;
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+/** One toast shows at a time, so a burst of the same failure never stacks. */
+export const useToasts = create<{ current: ToastMessage | null }>(() => ({ current: null }));
+
+export const showToast = (toast: ToastMessage) => useToasts.setState({ current: { ...toast } });
+
+export const hideToast = () => useToasts.setState({ current: null });
