@@ -20,7 +20,12 @@ export type Me = z.infer<typeof me>;
 export const profileInput = z.object({
   displayName: name(limits.displayName, 'Enter your name.'),
   avatarPath: photoPath.nullable(),
-  timeZone: z.string().regex(/^[A-Za-z][\w+/-]{1,63}$/, 'Use an IANA zone such as Europe/Lisbon.'),
+  timeZone: z
+    .string()
+    .regex(
+      /^([A-Za-z]{3,9}|[A-Za-z]{2,12}(\/[\w+-]{1,30}){1,2})$/,
+      'Use an IANA zone such as Europe/Lisbon.'
+    ),
 });
 
 /** The 409 that refuses to delete an account. */

@@ -1,0 +1,44 @@
+-- A photo is visible to whoever can see a record that uses it. Each table that holds photos adds
+-- its own policy here, a foreign key, and the `track_photo` trigger.
+create table media (
+  path text collate "C" primary key,
+  uploader_id uuid not null default me() references users,
+  bytes int not null,
+  attached boolean not null default false,
+  -- When the sweep should next ask whether anything still uses this photo.
+  check_at timestamptz default app_now() + interval '24 hours'
+);
+create index on media (uploader_id) include (bytes);
+create index on media (check_at) where check_at is not null;
+alter table media enable row level security;
+grant select (path), insert (path, bytes) on media to folds_member;
+create policy upload on media for insert with check (uploader_id = (select me()));
+create policy unattached on media for select using (uploader_id = (select me()) and not attached);
+
+-- Arguments: the column that holds the photo, then 'copy' where it is copied from another record
+-- and so need not be the caller's own upload.
+create function track_photo() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  dropped text := to_jsonb(old) ->> tg_argv[0];
+  added text := to_jsonb(new) ->> tg_argv[0];
+begin
+  if dropped is not distinct from added then
+    return coalesce(new, old);
+  end if;
+  if added is not null and tg_nargs = 1 then
+    update media set attached = true, check_at = null where path = added and uploader_id = me();
+    if not found then
+      perform refuse('invalid_input', 'That photo is not one of your uploads. Add it again.');
+    end if;
+  end if;
+  update media set check_at = app_now() where path = dropped;
+  return coalesce(new, old);
+end $$;
+
+alter table users add foreign key (avatar_path) references media;
+create index on users (avatar_path) where avatar_path is not null;
+create trigger track_photo before update of avatar_path on users
+for each row execute function track_photo('avatar_path');
+create policy avatars on media for select
+using (exists (select from users where avatar_path = media.path));

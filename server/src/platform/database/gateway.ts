@@ -1,0 +1,97 @@
+import type { PostgresPoolClient } from 'kysely';
+import type pg from 'pg';
+
+import type { Clock } from '../clock';
+import { codeOf } from '../errors';
+
+import { prepared, queryAs } from './caller-query';
+import type { Identity } from './caller-query';
+import { kyselyOver } from './kysely';
+import type { Db } from './kysely';
+
+/** Whose access token a request carries. */
+export interface Session {
+  id: string;
+  userId: string;
+}
+
+/** All that an operation knows: who is asking, when, and a database that shows only their rows. */
+export interface Caller {
+  db: Db;
+  userId: string;
+  sessionId: string;
+  now: Date;
+}
+
+export type Work<Result> = (caller: Caller) => Promise<Result>;
+
+const DEADLOCK = '40P01';
+const MAX_TRIES = 3;
+
+function callerOver(
+  session: Session,
+  now: Date,
+  run: (query: pg.QueryConfig) => Promise<pg.QueryResult>
+): Caller {
+  const client = {
+    query: (text: string, values: unknown[]) => run(prepared(text, values)),
+    release() {},
+  } as unknown as PostgresPoolClient;
+  const db = kyselyOver({ connect: async () => client, end: async () => {} });
+  return { db, userId: session.userId, sessionId: session.id, now };
+}
+
+/** The one way from a request to the database. Everything runs under the row policies. */
+export function createGateway(pool: pg.Pool, clock: Clock) {
+  async function withClient<Result>(use: (client: pg.PoolClient) => Promise<Result>) {
+    const client = await pool.connect();
+    try {
+      return await use(client);
+    } finally {
+      client.release();
+    }
+  }
+
+  /** Each statement is a transaction of its own, in a single round trip. */
+  function read<Result>(session: Session, work: Work<Result>): Promise<Result> {
+    const now = clock.now();
+    const identity: Identity = [session.id, now.toISOString(), 'false'];
+    return work(
+      callerOver(session, now, (query) => withClient((client) => queryAs(client, identity, query)))
+    );
+  }
+
+  function transact<Result>(session: Session, work: Work<Result>): Promise<Result> {
+    return withClient(async (client) => {
+      const now = clock.now();
+      let open = true;
+      // Once the transaction is over the connection is privileged again, so a late query must fail.
+      const run = (query: pg.QueryConfig) =>
+        open ? client.query(query) : Promise.reject(new Error('The transaction has ended.'));
+      try {
+        await queryAs(client, [session.id, now.toISOString(), 'true'], prepared('begin'));
+        const result = await work(callerOver(session, now, run)).finally(() => (open = false));
+        await client.query('commit');
+        return result;
+      } catch (error) {
+        await client.query('rollback');
+        throw error;
+      }
+    });
+  }
+
+  /** All of the work is one transaction. One that loses a deadlock is run again from the top. */
+  async function change<Result>(session: Session, work: Work<Result>): Promise<Result> {
+    for (let tries = 1; ; tries++) {
+      try {
+        return await transact(session, work);
+      } catch (error) {
+        if (codeOf(error) !== DEADLOCK || tries === MAX_TRIES) throw error;
+      }
+    }
+  }
+
+  return { read, change };
+}
+
+export type Gateway = ReturnType<typeof createGateway>;

@@ -1,0 +1,38 @@
+import pg from 'pg';
+
+import type { Config } from '../config';
+
+const { builtins, getTypeParser } = pg.types;
+const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
+
+const types = new pg.TypeOverrides();
+// A calendar date stays text, since a Date would drag it through a time zone.
+types.setTypeParser(builtins.DATE, String);
+types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+types.setTypeParser(builtins.INT8, Number);
+
+async function source({ databaseUrl, dataDir }: Config) {
+  if (databaseUrl) {
+    const poolConfig = { connectionString: databaseUrl, connectionTimeoutMillis: 10_000 };
+    return { poolConfig, close: async () => {} };
+  }
+  // Loaded only when used, as it costs hundreds of megabytes.
+  const { openEmbedded } = await import('./embedded');
+  return openEmbedded(dataDir);
+}
+
+/** The same kind of pool for both databases, so that nothing above it can tell them apart. */
+export async function openPool(config: Config) {
+  const { poolConfig, close } = await source(config);
+  const pool = new pg.Pool({ ...poolConfig, types });
+  // A lost connection also fails the query that was using it, which is where it gets reported.
+  const ignore = () => {};
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return {
+    pool,
+    async close() {
+      await pool.end();
+      await close();
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import { mkdir } from 'node:fs/promises';
+
+import { features } from './features';
+import { serveSignIn } from './features/auth';
+import { systemClock } from './platform/clock';
+import type { Clock } from './platform/clock';
+import type { Config } from './platform/config';
+import { openDatabase } from './platform/database/database';
+import { housekeeping } from './platform/housekeeping';
+import { createApp } from './platform/http/app';
+import { serveHealth } from './platform/http/health';
+import { createRouter } from './platform/http/router';
+import type { JobContext } from './platform/scheduler';
+import type { Services } from './platform/services';
+import { createThrottle } from './platform/throttle';
+
+/** Puts the whole server together. Listening and starting the jobs are left to the caller. */
+export async function createServer(config: Config, clock: Clock = systemClock) {
+  await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  const { gateway, system, close } = await openDatabase(config, clock);
+  const services: Services = { config, clock, throttle: createThrottle(system.db, clock) };
+  const context: JobContext = { ...services, system };
+
+  const app = await createApp(config);
+  app.addHook('onClose', close);
+  serveHealth(app, system.db);
+  const router = createRouter(app, gateway, await serveSignIn(app, context));
+  for (const feature of features) await feature.routes(router, services);
+
+  const jobs = [...housekeeping, ...features.flatMap((feature) => feature.jobs ?? [])];
+  return { app, jobs, context };
+}
+
+export type Server = Awaited<ReturnType<typeof createServer>>;
