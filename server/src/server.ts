@@ -10,6 +10,7 @@ import { housekeeping } from './platform/housekeeping';
 import { createApp } from './platform/http/app';
 import { serveHealth } from './platform/http/health';
 import { createRouter } from './platform/http/router';
+import { serveWebApp } from './platform/http/web-app';
 import type { JobContext } from './platform/scheduler';
 import type { Services } from './platform/services';
 import { createThrottle } from './platform/throttle';
@@ -24,6 +25,7 @@ export async function createServer(config: Config, clock: Clock = systemClock) {
   const app = await createApp(config);
   app.addHook('onClose', close);
   serveHealth(app, system.db);
+  await serveWebApp(app);
   const router = createRouter(app, gateway, await serveSignIn(app, context));
   for (const feature of features) await feature.routes(router, services);
 

@@ -1,0 +1,47 @@
+import type { Config } from '../platform/config';
+import { codeOf, HostError } from '../platform/errors';
+
+const NOT_WRITABLE = /^(EACCES|EPERM|EROFS|ENOTDIR|EEXIST|ENOENT)$/;
+const OUT_OF_SPACE = /^(ENOSPC|EDQUOT)$/;
+/** The network's refusals, then PostgreSQL's: connection, password, database, rights and load. */
+const DATABASE_REFUSED = /^(E[A-Z_]+|\w*(CERT|SIGNATURE)\w*|08...|28...|3D000|42501|53300|57P03)$/;
+
+/** Why the data could not be opened, as a HostError if the host can put it right. */
+export function explainOpening(error: unknown, { dataDir, databaseUrl }: Config): unknown {
+  if (!(error instanceof Error) || error instanceof HostError) return error;
+  const code = codeOf(error) ?? '';
+
+  if ('path' in error && OUT_OF_SPACE.test(code)) {
+    return new HostError(`The disk that holds ${dataDir} is full: free some space.`);
+  }
+  if ('path' in error && NOT_WRITABLE.test(code)) {
+    return new HostError(
+      `Folds cannot write to ${dataDir} (${code}): set FOLDS_DATA_DIR to a folder that it can.`
+    );
+  }
+  // The driver gives no code to a time-out, a dropped connection or a failed TLS or password step.
+  if (databaseUrl && (DATABASE_REFUSED.test(code) || /connect|SSL|SASL/i.test(error.message))) {
+    return new HostError(
+      `Folds cannot use the database in DATABASE_URL: ${error.message || code}.`
+    );
+  }
+  return error;
+}
+
+/** Why the server could not listen, as a HostError if the host can put it right. */
+export function explainListening(error: unknown, { host, port }: Config): unknown {
+  switch (codeOf(error)) {
+    case 'EADDRINUSE':
+      return new HostError(
+        `Port ${port} is in use: stop what is using it, or set PORT to another.`
+      );
+    case 'EACCES':
+      return new HostError(`This account may not listen on port ${port}: set PORT to another.`);
+    case 'EADDRNOTAVAIL':
+    case 'ENOTFOUND':
+    case 'EAI_AGAIN':
+      return new HostError(`HOST must be an address of this machine, and ${host} is not.`);
+    default:
+      return error;
+  }
+}
