@@ -15,7 +15,7 @@ const light = {
   muted: '#6B7280',
   line: '#E5E7EB',
   /** The outline of a field or a checkbox, which must be easier to see than a line. */
-  edge: '#8A92A0',
+  edge: '#868E9C',
   scrim: '#000000',
   brand: '#6D28D9',
   brandTint: '#EDE9FE',

@@ -1,0 +1,85 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Tappable, type TapProps } from './Tappable';
+import { Text } from './Text';
+
+export interface RowProps extends Partial<TapProps> {
+  title: string;
+  subtitle?: string;
+  /** An Avatar, a Photo or an IconSquare. */
+  leading?: ReactNode;
+  /** A Pill or a value. It drops under the text when the row is too narrow for both. */
+  trailing?: ReactNode;
+  /** A control of its own at the row's end, outside the row's press. */
+  action?: ReactNode;
+  /** What ends the row: a chevron if it can be pressed, unless this replaces it. `null` is nothing. */
+  mark?: ReactNode;
+  /** Set it, true or false, on rows that can be unread: only the unread are bold. */
+  unread?: boolean;
+  destructive?: boolean;
+  role?: 'button' | 'checkbox' | 'radio' | 'switch';
+  'aria-checked'?: boolean;
+  'aria-label'?: string;
+}
+
+const look = 'min-h-14 flex-1 flex-row items-center gap-3 px-4 py-3';
+
+export function Row({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  mark,
+  unread,
+  destructive,
+  onPress,
+  ...control
+}: RowProps) {
+  const chevron = onPress && !action && <Icon name="chevron-forward" size={18} color="edge" />;
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+        <View className="shrink grow basis-[7rem] gap-0.5">
+          <Text
+            variant={unread === false ? 'body' : 'strong'}
+            color={destructive ? 'danger' : 'ink'}
+            numberOfLines={3}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="detail">{subtitle}</Text> : null}
+        </View>
+        {trailing ? <View className="max-w-full">{trailing}</View> : null}
+      </View>
+      {unread && (
+        <View
+          accessible
+          role="img"
+          aria-label="Unread"
+          className="h-2.5 w-2.5 rounded-full bg-brand"
+        />
+      )}
+      {mark === undefined ? chevron : mark}
+    </>
+  );
+
+  return (
+    <View className={clsx('flex-row items-center', action && 'pr-2')}>
+      {onPress ? (
+        <Tappable
+          onPress={onPress}
+          className={clsx(look, 'rounded-card web:-outline-offset-2')}
+          {...control}>
+          {content}
+        </Tappable>
+      ) : (
+        <View className={look}>{content}</View>
+      )}
+      {action}
+    </View>
+  );
+}
