@@ -1,9 +1,9 @@
-import { type PropsWithChildren, useState } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { ScrollView } from 'react-native';
 
 import { gutter } from '@/theme/tokens';
-import { usePalette } from '@/theme/usePalette';
 
+import { useRefreshControl } from './useRefreshControl';
 import { useScreenPadding } from './useScreenPadding';
 
 interface ScreenScrollProps extends PropsWithChildren {
@@ -11,30 +11,11 @@ interface ScreenScrollProps extends PropsWithChildren {
 }
 
 export function ScreenScroll({ onRefresh, children }: ScreenScrollProps) {
-  const palette = usePalette();
-  const padding = useScreenPadding();
-  const [refreshing, setRefreshing] = useState(false);
-
-  const refresh = () => {
-    setRefreshing(true);
-    void onRefresh?.().finally(() => setRefreshing(false));
-  };
-
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ flexGrow: 1, gap: gutter, ...padding }}
-      refreshControl={
-        onRefresh && (
-          <RefreshControl
-            refreshing={refreshing}
-            onRefresh={refresh}
-            tintColor={palette.brand}
-            colors={[palette.brand]}
-            progressBackgroundColor={palette.card}
-          />
-        )
-      }>
+      contentContainerStyle={{ flexGrow: 1, gap: gutter, ...useScreenPadding() }}
+      refreshControl={useRefreshControl(onRefresh)}>
       {children}
     </ScrollView>
   );

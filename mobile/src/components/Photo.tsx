@@ -1,0 +1,46 @@
+import type { PhotoSize } from '@folds/contract';
+import { clsx } from 'clsx';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { usePhotoSource } from '@/hooks/usePhotoSource';
+
+import { Icon } from './Icon';
+
+interface PhotoProps {
+  /** A stored photo's path, or the local address of one just picked. Null shows the placeholder. */
+  path: string | null | undefined;
+  size: PhotoSize;
+  /** Gives the photo its dimensions and corners. */
+  className?: string;
+  /** What screen readers call it. Without one they skip it. */
+  label?: string;
+  fit?: 'cover' | 'contain';
+}
+
+export function Photo({ path, size, className, label, fit = 'cover' }: PhotoProps) {
+  const isStored = path?.startsWith('/media/');
+  const stored = usePhotoSource(path && isStored ? path : undefined, size);
+  const source = path && !isStored ? { uri: path } : stored.source;
+
+  return (
+    <View
+      {...(label
+        ? { accessible: true, role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
+      className={clsx('items-center justify-center overflow-hidden bg-neutral-tint', className)}>
+      <Icon name="image-outline" size={size === 'full' ? 40 : 20} color="edge" />
+      {source && (
+        <Image
+          source={source}
+          onError={stored.onError}
+          recyclingKey={path}
+          cachePolicy="memory-disk"
+          contentFit={fit}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { usePalette } from '@/theme/usePalette';
+
+/** Pull to refresh for a list or a scroll view. It spins only for a pull, until `onRefresh` settles. */
+export function useRefreshControl(onRefresh?: () => Promise<unknown>) {
+  const palette = usePalette();
+  const [refreshing, setRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+
+  const refresh = () => {
+    setRefreshing(true);
+    void onRefresh().finally(() => setRefreshing(false));
+  };
+
+  return (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={refresh}
+      tintColor={palette.brand}
+      colors={[palette.brand]}
+      progressBackgroundColor={palette.card}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { pathOf, type Endpoint, type RequestOf, type ResponseOf } from '@folds/contract';
+import type { AxiosRequestConfig } from 'axios';
+
+import { currentSession, type Session } from '@/stores/session';
+
+import type { AnyRequest } from './cache';
+import { failure, toApiError } from './errors';
+import { http, statusOfFailure } from './http';
+import { bearer, endSession, renewSession } from './session';
+
+/** A request and its options. The request may be left out where the endpoint takes nothing. */
+export type Arguments<Request, Options> = keyof Request extends never
+  ? [request?: Request, options?: Options]
+  : [request: Request, options?: Options];
+
+async function sendSigned<Answer>(request: AxiosRequestConfig): Promise<Answer> {
+  const session = currentSession();
+  if (!session) throw failure('signed_out');
+
+  const sendAs = (signer: Session) =>
+    http<Answer>({ ...request, headers: { ...request.headers, ...bearer(signer) } });
+  const stillSignedIn = () => currentSession()?.id === session.id;
+  const refused = (error: unknown) => statusOfFailure(error) === 401 && stillSignedIn();
+
+  const { data } = await sendAs(session).catch(async (error: unknown) => {
+    if (!refused(error)) throw error;
+    return sendAs(await renewSession(session)).catch(async (again: unknown) => {
+      if (refused(again)) await endSession();
+      throw again;
+    });
+  });
+  // An answer that arrives after signing out must not reach the next person's cache.
+  if (!stillSignedIn()) throw failure('signed_out');
+  return data;
+}
+
+/** Calls the API as the signed-in person: `call(api.getLoan, { params: { id } })`. */
+export async function call<E extends Endpoint>(
+  endpoint: E,
+  ...[request, options]: Arguments<RequestOf<E>, AxiosRequestConfig>
+): Promise<ResponseOf<E>> {
+  const { params, query, body } = (request ?? {}) as AnyRequest;
+  try {
+    return await sendSigned({
+      method: endpoint.method,
+      url: pathOf(endpoint, params),
+      params: query,
+      data: body,
+      ...options,
+      // Without a body, axios would still name a form as the content type.
+      headers: { ...(body === undefined && { 'Content-Type': false }), ...options?.headers },
+    });
+  } catch (error) {
+    throw toApiError(error);
+  }
+}

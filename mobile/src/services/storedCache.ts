@@ -1,0 +1,75 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+
+import { config } from '@/config';
+
+import { holdsPages, queryClient, requestIn, type Pages } from './cache';
+
+const maxPages = 3;
+/** Android cannot read back a stored value over 2 MB, and a character can take three bytes. */
+const maxCharacters = 650_000;
+
+const firstPages = ({ pages, pageParams }: Pages): Pages => ({
+  pages: pages.slice(0, maxPages),
+  pageParams: pageParams.slice(0, maxPages),
+});
+
+/** The latest reads that fit, each as its last good answer even if a refresh has since failed. */
+function serialize({ clientState, ...client }: PersistedClient): string {
+  let room = maxCharacters;
+  const queries = clientState.queries
+    .map(({ state, ...query }) => ({
+      ...query,
+      state: {
+        ...state,
+        data: holdsPages(query.queryKey) ? firstPages(state.data as Pages) : state.data,
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+        fetchMeta: null,
+      },
+    }))
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter((query) => {
+      const size = JSON.stringify(query).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'folds.cache',
+  serialize,
+});
+
+let stopStoring: (() => void) | undefined;
+
+/** Restores what this sign-in last read, and stores what it reads from now on. */
+export async function openCache(sessionId: string): Promise<void> {
+  stopStoring?.();
+  const [stop, restored] = persistQueryClient({
+    queryClient,
+    persister,
+    buster: `${sessionId} ${config.appVersion}`,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateMutation: () => false,
+      shouldDehydrateQuery: ({ queryKey, state }) =>
+        state.data !== undefined && !requestIn(queryKey).query?.q,
+    },
+  });
+  stopStoring = stop;
+  // An unreadable copy is discarded, and the server has it all anyway.
+  await restored.catch(() => {});
+}
+
+export async function closeCache(): Promise<void> {
+  // Clearing comes first, so that a write which is still waiting its turn stores nothing.
+  queryClient.clear();
+  stopStoring?.();
+  await persister.removeClient();
+}

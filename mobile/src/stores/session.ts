@@ -1,0 +1,14 @@
+import { create } from 'zustand';
+
+export interface Session {
+  /** Names one sign-in, and stays the same while its tokens rotate. */
+  id: string;
+  accessToken: string;
+  refreshToken: string;
+  /** When the access token runs out, by this device's clock. */
+  expiresAt: number;
+}
+
+export const useSession = create<{ session: Session | null }>(() => ({ session: null }));
+
+export const currentSession = (): Session | null => useSession.getState().session;
