@@ -33,6 +33,10 @@
       #root :has(#toasts) {
         z-index: auto;
       }
+      /* The toast library's own wrappers would swallow taps meant for the header. */
+      div:has(> div > #toasts) {
+        pointer-events: none !important;
+      }
     </style>
   </head>
   <body>

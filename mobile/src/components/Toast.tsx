@@ -22,7 +22,7 @@ export function Toast({ message, tone = 'neutral', onPress }: ToastMessage) {
 
   if (!onPress) {
     return (
-      <View className={look} style={[shadows.floating, { pointerEvents: 'none' }]}>
+      <View className={look} style={shadows.floating}>
         {content}
       </View>
     );
@@ -33,7 +33,7 @@ export function Toast({ message, tone = 'neutral', onPress }: ToastMessage) {
     onPress();
   };
   return (
-    <Tappable className={look} style={[shadows.floating, { pointerEvents: 'auto' }]} onPress={open}>
+    <Tappable className={look} style={shadows.floating} onPress={open}>
       {content}
       <Icon name="chevron-forward" size={18} color="muted" />
     </Tappable>

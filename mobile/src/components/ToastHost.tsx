@@ -7,7 +7,10 @@ import { columnWidth, headerBarHeight } from '@/theme/tokens';
 
 import { Toast } from './Toast';
 
-const styles = StyleSheet.create({ seeThrough: { pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  tappable: { pointerEvents: 'box-none' },
+  seeThrough: { pointerEvents: 'none' },
+});
 
 /** Long enough to read, and longer when there is something to tap. */
 const duration = (message: string, tappable: boolean) =>
@@ -16,13 +19,14 @@ const duration = (message: string, tappable: boolean) =>
 /** A live region under the header's buttons, which stays mounted so that changes are read out. */
 function ToastRegion({ children }: PropsWithChildren) {
   const { width } = useWindowDimensions();
+  const tappable = useToasts(({ current }) => Boolean(current?.onPress));
   return (
     <View
       id="toasts"
       role="status"
       className="px-4"
       style={[
-        styles.seeThrough,
+        tappable ? styles.tappable : styles.seeThrough,
         { width: Math.min(width, columnWidth), paddingTop: headerBarHeight + 4 },
       ]}>
       {children}
