@@ -24,7 +24,9 @@ export function DialogHost() {
         className="flex-1 items-center justify-center px-6"
         style={{ paddingTop: insets.top + gutter, paddingBottom: insets.bottom + gutter }}>
         <Scrim onPress={cancel} />
-        <View className="w-full max-w-96 shrink rounded-sheet bg-card" style={shadows.floating}>
+        <View
+          className="w-full max-w-96 shrink overflow-hidden rounded-sheet border border-line bg-card"
+          style={shadows.floating}>
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-6">
             <Text variant="title" level={2}>
               {title}

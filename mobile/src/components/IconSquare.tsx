@@ -12,7 +12,7 @@ interface IconSquareProps {
   size?: number;
 }
 
-export function IconSquare({ icon, tone = 'brand', size = 40 }: IconSquareProps) {
+export function IconSquare({ icon, tone = 'brand', size = 44 }: IconSquareProps) {
   return (
     <View
       style={{ width: size, height: size }}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { useLayers } from '@/stores/layers';
+import { useAppCovered } from '@/stores/layers';
 import { ThemeRoot } from '@/theme/ThemeRoot';
 
 import { DialogHost } from './DialogHost';
@@ -13,7 +13,7 @@ import { ToastHost } from './ToastHost';
 
 /** Everything that the kit needs around it. Mount it once, outside the navigator. */
 export function KitProvider({ children }: PropsWithChildren) {
-  const covered = useLayers(({ ids }) => ids.length > 0);
+  const covered = useAppCovered();
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -5,10 +5,10 @@ import {
   NavigationRouteContext,
 } from '@react-navigation/native';
 import { QueryClientContext } from '@tanstack/react-query';
-import { type PropsWithChildren, use, useEffect, useEffectEvent, useId } from 'react';
+import { type PropsWithChildren, use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 
-import { pushLayer, useLayers } from '@/stores/layers';
+import { useLayerCovered } from '@/stores/layers';
 
 export interface LayerProps extends PropsWithChildren {
   label: string;
@@ -21,22 +21,17 @@ export interface LayerProps extends PropsWithChildren {
  * Modal or the photo picker while one is closing. A portal drops contexts, so they are carried over.
  */
 export function Layer({ label, onRequestClose, children }: LayerProps) {
-  const id = useId();
-  const isTop = useLayers(({ ids }) => ids.at(-1) === id);
+  const covered = useLayerCovered();
   const requestClose = useEffectEvent(onRequestClose);
 
   useEffect(() => {
     Keyboard.dismiss();
-    const removeLayer = pushLayer(id);
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
       return true;
     });
-    return () => {
-      back.remove();
-      removeLayer();
-    };
-  }, [id]);
+    return () => back.remove();
+  }, []);
 
   return (
     <Overlay isOpen isKeyboardDismissable={false}>
@@ -47,7 +42,7 @@ export function Layer({ label, onRequestClose, children }: LayerProps) {
               <View
                 role="dialog"
                 aria-label={label}
-                aria-hidden={!isTop}
+                aria-hidden={covered}
                 onAccessibilityEscape={onRequestClose}
                 className="flex-1">
                 {children}

@@ -11,11 +11,13 @@ export interface RowProps extends Partial<TapProps> {
   subtitle?: string;
   /** An Avatar, a Photo or an IconSquare. */
   leading?: ReactNode;
-  /** A Pill or a value. It drops under the text when the row is too narrow for both. */
+  /** A Pill, in the chevron's place. It drops under the text when the row is too narrow. */
   trailing?: ReactNode;
+  /** A setting's current value, before the chevron. */
+  value?: string;
   /** A control of its own at the row's end, outside the row's press. */
   action?: ReactNode;
-  /** What ends the row: a chevron if it can be pressed, unless this replaces it. `null` is nothing. */
+  /** Replaces the chevron of a row that can be pressed. `null` is nothing. */
   mark?: ReactNode;
   /** Set it, true or false, on rows that can be unread: only the unread are bold. */
   unread?: boolean;
@@ -32,6 +34,7 @@ export function Row({
   subtitle,
   leading,
   trailing,
+  value,
   action,
   mark,
   unread,
@@ -39,7 +42,9 @@ export function Row({
   onPress,
   ...control
 }: RowProps) {
-  const chevron = onPress && !action && <Icon name="chevron-forward" size={18} color="edge" />;
+  const chevron = onPress && !action && !trailing && (
+    <Icon name="chevron-forward" size={18} color="edge" />
+  );
   const content = (
     <>
       {leading}
@@ -53,6 +58,11 @@ export function Row({
           </Text>
           {subtitle ? <Text variant="detail">{subtitle}</Text> : null}
         </View>
+        {value ? (
+          <Text variant="detail" className="max-w-full">
+            {value}
+          </Text>
+        ) : null}
         {trailing ? <View className="max-w-full">{trailing}</View> : null}
       </View>
       {unread && (

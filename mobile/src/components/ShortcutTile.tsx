@@ -15,7 +15,7 @@ interface ShortcutTileProps {
 export function ShortcutTile({ icon, label, tone, onPress }: ShortcutTileProps) {
   return (
     <Card padded={false} onPress={onPress} className="grow items-center gap-2 px-2 py-3.5">
-      <IconSquare icon={icon} tone={tone} size={44} />
+      <IconSquare icon={icon} tone={tone} />
       <Text variant="label" className="text-center">
         {label}
       </Text>

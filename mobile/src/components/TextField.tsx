@@ -39,6 +39,7 @@ export function TextField({
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={error || hint ? noteId : undefined}
+        accessibilityHint={error ?? hint}
         placeholderTextColor={palette.muted}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={clsx(fieldBox(error), input.multiline && 'max-h-48 min-h-24')}

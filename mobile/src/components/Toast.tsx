@@ -1,6 +1,8 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { hideToast, type ToastMessage } from '@/stores/toasts';
+import { tints } from '@/theme/tints';
 import { shadows } from '@/theme/tokens';
 
 import { Icon } from './Icon';
@@ -8,9 +10,8 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { toneIcons } from './toneIcons';
 
-const look = 'flex-row items-center gap-3 rounded-card border border-line bg-card px-4 py-3';
-
 export function Toast({ message, tone = 'neutral', onPress }: ToastMessage) {
+  const look = clsx('flex-row items-center gap-3 rounded-card px-4 py-3.5', tints[tone]);
   const content = (
     <>
       <Icon name={toneIcons[tone]} size={22} color={tone} />
@@ -35,7 +36,7 @@ export function Toast({ message, tone = 'neutral', onPress }: ToastMessage) {
   return (
     <Tappable className={look} style={shadows.floating} onPress={open}>
       {content}
-      <Icon name="chevron-forward" size={18} color="muted" />
+      <Icon name="chevron-forward" size={18} color={tone} />
     </Tappable>
   );
 }

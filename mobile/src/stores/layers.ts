@@ -1,10 +1,18 @@
+import { useEffect, useId } from 'react';
 import { create } from 'zustand';
 
 /** The ids of the open sheets and dialogs, topmost last. */
-export const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
+const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-/** Puts a layer on top, and returns the function that takes it away. */
-export function pushLayer(id: string): () => void {
-  useLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
-  return () => useLayers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+/** True while any sheet or dialog covers the app. */
+export const useAppCovered = () => useLayers(({ ids }) => ids.length > 0);
+
+/** Counts the caller as a layer while it is mounted. True while a later layer covers it. */
+export function useLayerCovered(): boolean {
+  const id = useId();
+  useEffect(() => {
+    useLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useLayers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  return useLayers(({ ids }) => ids.slice(0, -1).includes(id));
 }

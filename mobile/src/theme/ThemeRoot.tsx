@@ -15,7 +15,7 @@ export function ThemeRoot({ children }: PropsWithChildren) {
   }, [page]);
 
   return (
-    <View className="flex-1 bg-neutral-tint">
+    <View className="flex-1 bg-line/50">
       <StatusBar style="auto" />
       {children}
     </View>
