@@ -1,0 +1,5 @@
+import { Screen } from '@/components/Screen';
+
+export function FoldScreen() {
+  return <Screen title="Fold" />;
+}

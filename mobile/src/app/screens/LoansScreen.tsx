@@ -1,0 +1,5 @@
+import { Screen } from '@/components/Screen';
+
+export function LoansScreen() {
+  return <Screen title="Loans" />;
+}

@@ -1,0 +1,50 @@
+import { getActionFromState } from '@react-navigation/native';
+
+import { finishSignIn, isReturnLink } from '@/features/auth/signInFlow';
+import { launchLink, onLink, showPath } from '@/services/links';
+import { keepReadsFresh } from '@/services/refetching';
+import { navigationRef } from '@/services/routes';
+import { onSignOut, restoreSession } from '@/services/session';
+import { useDialogs } from '@/stores/dialogs';
+import { hideToast } from '@/stores/toasts';
+
+import {
+  dropDestination,
+  keepDestination,
+  restoreDestination,
+  useDestination,
+} from './destination';
+import { homePath, linking, pathIn, stateAt } from './linking';
+
+onSignOut(() => {
+  hideToast();
+  useDialogs.getState().current?.answer(false);
+  return dropDestination();
+});
+
+async function openLink(url: string): Promise<void> {
+  if (isReturnLink(url)) {
+    // The one-time code leaves the address bar, and so the history, before anything else happens.
+    showPath(homePath);
+    return finishSignIn(url);
+  }
+
+  const path = pathIn(url);
+  const state = stateAt(path);
+  if (!state || path.replace(/\/$/, '') === homePath) return;
+
+  const hasTabs = navigationRef.isReady() && navigationRef.getRootState()?.routeNames[0] === 'Tabs';
+  const action = hasTabs && getActionFromState(state, linking.config);
+  if (action) navigationRef.dispatch(action);
+  else await keepDestination(path);
+}
+
+/** Does all that must come before the first screen. It returns the way to stop hearing links. */
+export async function start(): Promise<() => void> {
+  keepReadsFresh();
+  await Promise.all([restoreSession(), restoreDestination()]);
+  const url = await launchLink();
+  if (url) await openLink(url);
+  showPath(useDestination.getState().path ?? homePath);
+  return onLink((link) => void openLink(link));
+}
