@@ -20,12 +20,11 @@ export type Me = z.infer<typeof me>;
 export const profileInput = z.object({
   displayName: name(limits.displayName, 'Enter your name.'),
   avatarPath: photoPath.nullable(),
-  timeZone: z
-    .string()
-    .regex(
-      /^([A-Za-z]{3,9}|[A-Za-z]{2,12}(\/[\w+-]{1,30}){1,2})$/,
-      'Use an IANA zone such as Europe/Lisbon.'
-    ),
+  timeZone: z.string().regex(
+    // PostgreSQL would read any other name with a digit as an offset of the sender's own making.
+    /^([A-Za-z]{3,9}|[A-Za-z]{2,12}(\/[A-Za-z_-]{1,30}){1,2}|Etc\/GMT[+-](\d|1[0-4]))$/,
+    'Use an IANA zone such as Europe/Lisbon.'
+  ),
 });
 
 /** The 409 that refuses to delete an account. */

@@ -7,7 +7,10 @@ export const signIn = {
   clientId: 'folds',
   authorizePath: '/auth/authorize',
   sessionPath: '/auth/session',
-  /** Takes `redirect_uri`, and returns there once the password is changed. */
+  /**
+   * Takes `redirect_uri`, and returns there once the password is changed. Every device is then
+   * signed out but the one whose `session_id` is also given. `username` fills in that field.
+   */
   changePasswordPath: '/auth/password',
   phoneReturnUrl: 'folds://auth',
   webReturnPath: '/app/auth',
@@ -18,6 +21,7 @@ export const tokens = z.object({
   token_type: z.literal('Bearer'),
   expires_in: z.number(),
   refresh_token: z.string(),
+  session_id: z.string().describe('Names this sign-in to the change password page. No secret.'),
 });
 export type Tokens = z.infer<typeof tokens>;
 

@@ -1,5 +1,8 @@
 /** Every limit that a person can meet. Lengths count characters as people see them. */
 export const limits = {
+  username: 64,
+  shortestPassword: 8,
+  password: 256,
   displayName: 40,
   foldName: 40,
   itemName: 60,

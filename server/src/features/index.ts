@@ -1,5 +1,6 @@
 import type { Feature } from '../platform/feature';
 
 import { account } from './account';
+import { auth } from './auth';
 
-export const features: Feature[] = [account];
+export const features: Feature[] = [auth, account];

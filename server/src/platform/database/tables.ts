@@ -35,8 +35,30 @@ export interface Tables {
   };
   throttles: { key: string; attempts: number; resetsAt: Timestamp };
 
-  credentials: { userId: string; username: string; passwordHash: string };
-  sessions: { id: Generated<string>; userId: string; createdAt: GeneratedTimestamp };
+  signingKeys: { purpose: string; secret: string };
+  credentials: {
+    userId: string;
+    username: string;
+    passwordHash: string;
+    passwordId: Generated<string>;
+  };
+  signInCodes: {
+    codeHash: string;
+    userId: string;
+    passwordId: string;
+    challenge: string;
+    redirectUri: string;
+    expiresAt: Timestamp;
+  };
+  passwordResets: { userId: string; tokenHash: string; expiresAt: Timestamp };
+  sessions: {
+    id: Generated<string>;
+    userId: string;
+    refreshHash: string;
+    refreshTurn: Generated<number>;
+    createdAt: GeneratedTimestamp;
+    expiresAt: Timestamp;
+  };
 
   media: {
     path: string;

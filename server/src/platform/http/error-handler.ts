@@ -45,16 +45,20 @@ export function asApiError(thrown: unknown): ApiError | undefined {
   return undefined;
 }
 
-export function handleError(error: unknown, request: FastifyRequest, reply: FastifyReply) {
-  const { code, message, details } =
-    asApiError(error) ?? new ApiError('internal', 'Something went wrong on the server.');
-  const status = errorStatus[code];
-  if (status >= 500) {
+/** What to tell the caller of an error. If the fault is the server's, it is also logged. */
+export function reportError(error: unknown, request: FastifyRequest): ApiError {
+  const told = asApiError(error) ?? new ApiError('internal', 'Something went wrong on the server.');
+  if (errorStatus[told.code] >= 500) {
     const route = `${request.method} ${request.routeOptions.url}`;
     request.log.error({ route, error: loggable(error) }, 'A request failed');
   }
+  return told;
+}
+
+export function handleError(error: unknown, request: FastifyRequest, reply: FastifyReply) {
+  const { code, message, details } = reportError(error, request);
   return reply
-    .code(status)
+    .code(errorStatus[code])
     .type('application/json')
     .header('cache-control', 'no-store')
     .send({ code, message, ...details });

@@ -1,0 +1,144 @@
+import { html } from './html';
+
+export const logo = html`<p class="logo">Folds</p>`;
+
+/** The app's own sign-in card, in the colours of LOOK.md. */
+export const styles = html`<style>
+  :root {
+    color-scheme: light dark;
+    --page: #f8fafc;
+    --card: #ffffff;
+    --ink: #111827;
+    --muted: #6b7280;
+    --edge: #8a92a0;
+    --brand: #6d28d9;
+    --danger: #b91c1c;
+    --danger-tint: #fee2e2;
+  }
+  @media (prefers-color-scheme: dark) {
+    :root {
+      --page: #0f172a;
+      --card: #1e293b;
+      --ink: #f9fafb;
+      --muted: #a8b3c4;
+      --edge: #6b7a90;
+      --brand: #c4b5fd;
+      --danger: #fca5a5;
+      --danger-tint: #54232b;
+    }
+  }
+  * {
+    box-sizing: border-box;
+    margin: 0;
+  }
+  body {
+    display: flex;
+    min-height: 100svh;
+    padding: 16px;
+    background: var(--page);
+    color: var(--ink);
+    font:
+      1rem/1.5 Inter,
+      system-ui,
+      sans-serif;
+    overflow-wrap: anywhere;
+  }
+  main {
+    display: grid;
+    gap: 24px;
+    width: min(100%, 400px);
+    margin: auto;
+    padding: 32px 24px;
+    border-radius: 16px;
+    background: var(--card);
+    box-shadow:
+      0 1px 2px #0f172a0f,
+      0 4px 14px #0f172a0d;
+  }
+  header,
+  footer {
+    color: var(--muted);
+    text-align: center;
+  }
+  .logo {
+    margin-bottom: 8px;
+    color: var(--brand);
+    font-size: 1.125rem;
+    font-weight: 700;
+  }
+  h1 {
+    color: var(--ink);
+    font-size: 1.5rem;
+  }
+  form {
+    display: grid;
+    gap: 16px;
+  }
+  label {
+    font-size: 0.875rem;
+    font-weight: 600;
+  }
+  input,
+  button {
+    width: 100%;
+    min-height: 48px;
+    padding: 8px 16px;
+    border-radius: 12px;
+    font: inherit;
+  }
+  input {
+    margin-block: 4px;
+    border: 1px solid var(--edge);
+    background: none;
+    color: inherit;
+  }
+  input[readonly] {
+    background: var(--page);
+    color: var(--muted);
+  }
+  input[aria-invalid] {
+    border-color: var(--danger);
+    outline-color: var(--danger);
+  }
+  :focus-visible {
+    outline: 2px solid var(--brand);
+    outline-offset: 2px;
+  }
+  input:focus-visible {
+    outline-offset: -1px;
+  }
+  button {
+    margin-top: 8px;
+    border: 0;
+    background: #7c3aed;
+    color: #ffffff;
+    font-weight: 600;
+    cursor: pointer;
+  }
+  button:hover,
+  button:active {
+    background: #5b21b6;
+  }
+  a {
+    display: inline-block;
+    padding: 10px 4px;
+    color: var(--brand);
+    font-weight: 600;
+  }
+  .hint,
+  .problem {
+    color: var(--muted);
+    font-size: 0.875rem;
+  }
+  .problem {
+    color: var(--danger);
+  }
+  .banner {
+    padding: 12px 16px;
+    border-radius: 12px;
+    background: var(--danger-tint);
+  }
+  footer {
+    margin-block: -8px;
+  }
+</style>`;
