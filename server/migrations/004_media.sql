@@ -42,3 +42,53 @@ create trigger track_photo before update of avatar_path on users
 for each row execute function track_photo('avatar_path');
 create policy avatars on media for select
 using (exists (select from users where avatar_path = media.path));
+
+-- How much the caller has stored. Their other uploads wait until this transaction ends.
+create function lock_photo_bytes() returns bigint
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform pg_advisory_xact_lock(hashtextextended('photos of ' || me(), 0));
+  return (select coalesce(sum(bytes), 0) from media where uploader_id = me());
+end $$;
+grant execute on function lock_photo_bytes to folds_member;
+
+-- A deleted account's uploads are all due at once. Those that others still use will stay.
+create function release_uploads() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update media set check_at = app_now() where uploader_id = new.id;
+  return null;
+end $$;
+create trigger release_uploads after update of deleted_at on users
+for each row when (new.deleted_at is not null) execute function release_uploads();
+
+-- Photos whose rows are gone and whose files may not be yet.
+create table discarded_media (
+  path text collate "C" primary key,
+  discarded_at timestamptz not null default app_now(),
+  remove_at timestamptz not null default app_now()
+);
+create index on discarded_media (remove_at);
+alter table discarded_media enable row level security;
+
+-- Tries to delete each photo that is due, and lets the foreign keys object, so those must neither
+-- cascade nor be deferred. One that is being attached is locked, and so is passed over.
+create function discard_unused_photos(batch int) returns int language plpgsql as $$
+declare
+  due text;
+  checked int := 0;
+begin
+  for due in
+    select path from media where check_at <= app_now()
+    order by check_at limit batch for update skip locked
+  loop
+    checked := checked + 1;
+    begin
+      delete from media where path = due;
+      insert into discarded_media (path) values (due);
+    exception when foreign_key_violation or restrict_violation then
+      update media set check_at = null where path = due;
+    end;
+  end loop;
+  return checked;
+end $$;

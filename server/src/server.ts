@@ -2,15 +2,18 @@ import { mkdir } from 'node:fs/promises';
 
 import { features } from './features';
 import { serveSignIn } from './features/auth';
+import { sweepPhotos } from './features/media/sweep';
 import { systemClock } from './platform/clock';
 import type { Clock } from './platform/clock';
 import type { Config } from './platform/config';
 import { openDatabase } from './platform/database/database';
+import { openFiles } from './platform/files/open-files';
 import { housekeeping } from './platform/housekeeping';
 import { createApp } from './platform/http/app';
 import { serveHealth } from './platform/http/health';
 import { createRouter } from './platform/http/router';
 import { serveWebApp } from './platform/http/web-app';
+import { runJob } from './platform/scheduler';
 import type { JobContext } from './platform/scheduler';
 import type { Services } from './platform/services';
 import { createThrottle } from './platform/throttle';
@@ -18,8 +21,15 @@ import { createThrottle } from './platform/throttle';
 /** Puts the whole server together. Listening and starting the jobs are left to the caller. */
 export async function createServer(config: Config, clock: Clock = systemClock) {
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  const files = await openFiles(config);
   const { gateway, system, close } = await openDatabase(config, clock);
-  const services: Services = { config, clock, throttle: createThrottle(system.db, clock) };
+  const services: Services = {
+    config,
+    clock,
+    files,
+    throttle: createThrottle(system.db, clock),
+    sweepPhotos: () => runJob(sweepPhotos, context, app.log),
+  };
   const context: JobContext = { ...services, system };
 
   const app = await createApp(config);

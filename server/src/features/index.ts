@@ -2,5 +2,6 @@ import type { Feature } from '../platform/feature';
 
 import { account } from './account';
 import { auth } from './auth';
+import { media } from './media';
 
-export const features: Feature[] = [auth, account];
+export const features: Feature[] = [auth, media, account];

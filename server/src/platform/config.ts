@@ -37,17 +37,47 @@ const settings = z.object({
   FOLDS_SIGNUP: z.enum(['open', 'invite'], 'must be "open" or "invite"').default('open'),
 });
 
-/** Checks the settings once, at boot. An empty one counts as unset. */
-export function readConfig(environment: NodeJS.ProcessEnv) {
+const s3Setting = z.string('must be set along with the other FOLDS_S3 settings');
+
+const s3Settings = z.object({
+  FOLDS_S3_ENDPOINT: s3Setting.pipe(
+    z.url({ protocol: /^https?$/, error: 'must be an address such as http://127.0.0.1:8333' })
+  ),
+  FOLDS_S3_BUCKET: s3Setting.regex(/^[\w.-]+$/, "must be a bucket's name"),
+  FOLDS_S3_ACCESS_KEY_ID: s3Setting,
+  FOLDS_S3_SECRET_ACCESS_KEY: s3Setting,
+  FOLDS_S3_REGION: z.string().default('us-east-1'),
+});
+
+/** An empty setting counts as unset. */
+function check<Shape extends z.ZodType>(shape: Shape, environment: NodeJS.ProcessEnv) {
   const given = Object.entries(environment).map(([name, value]) => [
     name,
     value?.trim() || undefined,
   ]);
-  const { data, error } = settings.safeParse(Object.fromEntries(given));
-  if (error) {
-    const problems = error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`);
-    throw new HostError([...new Set(problems)].join(' '));
-  }
+  const result = shape.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`);
+  throw new HostError([...new Set(problems)].join(' '));
+}
+
+/** Any one of its settings chooses the store, so a slip never sends photos to the disk unnoticed. */
+function readS3(environment: NodeJS.ProcessEnv) {
+  const isChosen = (name: string) => name.startsWith('FOLDS_S3_') && environment[name]?.trim();
+  if (!Object.keys(environment).some(isChosen)) return undefined;
+  const data = check(s3Settings, environment);
+  return {
+    endpoint: data.FOLDS_S3_ENDPOINT.replace(/\/+$/, ''),
+    bucket: data.FOLDS_S3_BUCKET,
+    accessKeyId: data.FOLDS_S3_ACCESS_KEY_ID,
+    secretAccessKey: data.FOLDS_S3_SECRET_ACCESS_KEY,
+    region: data.FOLDS_S3_REGION,
+  };
+}
+
+/** Checks the settings once, at boot. */
+export function readConfig(environment: NodeJS.ProcessEnv) {
+  const data = check(settings, environment);
   return {
     host: data.HOST,
     port: data.PORT,
@@ -57,6 +87,8 @@ export function readConfig(environment: NodeJS.ProcessEnv) {
     publicUrl: data.FOLDS_PUBLIC_URL,
     trustProxy: data.FOLDS_TRUST_PROXY,
     signup: data.FOLDS_SIGNUP,
+    /** Unset, photos are kept in the data folder. */
+    s3: readS3(environment),
   };
 }
 

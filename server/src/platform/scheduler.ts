@@ -23,15 +23,19 @@ export interface Job {
 export const EVERY_MINUTE = '* * * * *';
 export const EVERY_HOUR = '17 * * * *';
 
+/** Runs a job once. A failure is logged, and the next run takes up what this one left. */
+export const runJob = (job: Job, context: JobContext, log: FastifyBaseLogger) =>
+  job.run(context).catch((error: unknown) => {
+    log.error({ job: job.name, error: loggable(error) }, 'A job failed');
+  });
+
 /** Starts the jobs, and returns a function that stops them and waits for those under way. */
 export function startJobs(jobs: Job[], context: JobContext, log: FastifyBaseLogger) {
   const running = new Map<Job, Promise<unknown>>();
   const timers = jobs.map(
     (job) =>
       new Cron(job.schedule, { protect: true }, async () => {
-        const report = (error: unknown) =>
-          log.error({ job: job.name, error: loggable(error) }, 'A job failed');
-        await running.set(job, job.run(context).catch(report)).get(job);
+        await running.set(job, runJob(job, context, log)).get(job);
       })
   );
   return async () => {

@@ -67,6 +67,7 @@ export interface Tables {
     attached: Generated<boolean>;
     checkAt: GeneratedTimestamp | null;
   };
+  discardedMedia: { path: string; discardedAt: GeneratedTimestamp; removeAt: GeneratedTimestamp };
 
   notifications: {
     id: Generated<string>;

@@ -18,7 +18,7 @@ declare module 'fastify' {
 export type Authenticate = (authorization: string | undefined) => Promise<Session>;
 
 /** For a route with work to do outside its transaction, such as decoding a photo. */
-interface Steps {
+export interface Steps {
   request: FastifyRequest;
   reply: FastifyReply;
   read<Result>(work: Work<Result>): Promise<Result>;
@@ -48,8 +48,8 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
 
 /** Serves the contract's endpoints. Each one needs a signed-in caller: there is no way to opt out. */
 export function createRouter(app: FastifyInstance, gateway: Gateway, authenticate: Authenticate) {
-  function handleInSteps<E extends Endpoint>(endpoint: E, handler: Handler<Steps, E>) {
-    app.route({
+  function handleInSteps<E extends Endpoint>(endpoint: E, handler: Handler<Steps, E>, scope = app) {
+    scope.route({
       method: endpoint.method,
       url: endpoint.path,
       schema: schemaOf(endpoint),

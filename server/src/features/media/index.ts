@@ -1,0 +1,21 @@
+import { api } from '@folds/contract';
+
+import type { Feature } from '../../platform/feature';
+
+import { acceptUploads } from './receive';
+import { sweepPhotos } from './sweep';
+import { sendPhoto, uploadPhoto } from './transfer';
+
+export const media: Feature = {
+  async routes({ app, handleInSteps }, { files }) {
+    // In a scope of its own, so that no other route takes multipart bodies or pays for their hooks.
+    await app.register(async (scope) => {
+      await acceptUploads(scope);
+      handleInSteps(api.uploadPhoto, (steps) => uploadPhoto(steps, files), scope);
+    });
+    handleInSteps(api.getPhoto, (steps, { params, query }) =>
+      sendPhoto(steps, files, params.id, query.size)
+    );
+  },
+  jobs: [sweepPhotos],
+};

@@ -1,0 +1,31 @@
+import { sql } from 'kysely';
+
+import { limits } from '@folds/contract';
+
+import type { Caller } from '../../platform/database/gateway';
+
+import { refusals } from './refusals';
+
+/** Refuses unless the caller may store `bytes` more. It holds until their transaction ends. */
+export async function requireRoom({ db }: Caller, bytes: number) {
+  const { used } = await db
+    .selectNoFrom(sql<number>`lock_photo_bytes()`.as('used'))
+    .executeTakeFirstOrThrow();
+  if (used + bytes > limits.photoBytesPerAccount) throw refusals.noRoom();
+}
+
+export async function recordPhoto(caller: Caller, path: string, bytes: number) {
+  await requireRoom(caller, bytes);
+  await caller.db.insertInto('media').values({ path, bytes }).execute();
+  return { path };
+}
+
+/** The row policies decide: the uploader until it is attached, then whoever sees its record. */
+export async function canSeePhoto({ db }: Caller, path: string) {
+  const row = await db
+    .selectFrom('media')
+    .select('path')
+    .where('path', '=', path)
+    .executeTakeFirst();
+  return row !== undefined;
+}
