@@ -4,8 +4,8 @@ import sharp from 'sharp';
 
 import type { TestPerson } from './world';
 
-export const RED = [220, 40, 40];
-export const BLUE = [40, 80, 220];
+export const RED = [200, 60, 50];
+export const BLUE = [50, 110, 170];
 
 /** A picture whose left half is red and right half blue, so that any turn of it shows. */
 export function picture(width = 90, height = 60) {

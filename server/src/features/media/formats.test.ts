@@ -41,8 +41,8 @@ async function colourError(image, across, colour) {
 
 describe('a photo', () => {
   test.each(Object.keys(photos))('saved as %s is stored upright, true and bare', async (kind) => {
-    // Inks cannot print a screen's brightest colours.
-    const tolerance = kind === 'cmyk' ? 60 : 8;
+    // Inks only come close to a screen's colours.
+    const tolerance = kind === 'cmyk' ? 25 : 8;
     for (const image of Object.values(await stored(await photos[kind]()))) {
       const { width, height, space, exif, icc, xmp, iptc } = await sharp(image).metadata();
       expect(width / height).toBe(3 / 2);

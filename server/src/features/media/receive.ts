@@ -3,8 +3,6 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { limits } from '@folds/contract';
 
-import { codeOf } from '../../platform/errors';
-
 import { refusals } from './refusals';
 
 /** Room for the form's boundaries and headers around the file. */
@@ -13,6 +11,8 @@ const ENVELOPE_BYTES = 64 * 1024;
 export const acceptUploads = (scope: FastifyInstance) =>
   scope.register(multipart, {
     isPartAFile: (field) => field === 'file',
+    // Its own check misses a limit that is reached between two chunks, so we read `truncated`.
+    throwFileSizeLimit: false,
     limits: { fileSize: limits.photoBytes, files: 1, fields: 10, fieldSize: 1024 },
   });
 
@@ -22,13 +22,10 @@ export async function receiveFile(request: FastifyRequest): Promise<Buffer> {
   if (Number(request.headers['content-length']) > limits.photoBytes + ENVELOPE_BYTES) {
     throw refusals.tooManyBytes();
   }
-  const file = await request
-    .file()
-    .then((part) => part?.toBuffer())
-    .catch((error: unknown) => {
-      const isTooLarge = codeOf(error) === 'FST_REQ_FILE_TOO_LARGE';
-      throw isTooLarge ? refusals.tooManyBytes() : refusals.interrupted();
-    });
-  if (!file) throw refusals.noFile();
-  return file;
+  const interrupted = () => Promise.reject(refusals.interrupted());
+  const part = await request.file().catch(interrupted);
+  if (!part) throw refusals.noFile();
+  const content = await part.toBuffer().catch(interrupted);
+  if (part.file.truncated) throw refusals.tooManyBytes();
+  return content;
 }
