@@ -13,6 +13,10 @@ export class ApiError extends Error {
 
 /** The one answer for both hidden and missing. */
 export const notFound = () => new ApiError('not_found', 'This is no longer available.');
+export function found<Row>(row: Row | undefined): Row {
+  if (row === undefined) throw notFound();
+  return row;
+}
 export const forbidden = (message: string) => new ApiError('forbidden', message);
 export const conflict = (message: string) => new ApiError('conflict', message);
 export const invalidField = (field: string, message: string) =>

@@ -1,8 +1,15 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
-import type { Page } from '@folds/contract';
+import { id } from '@folds/contract';
+import type { Page, PageQuery } from '@folds/contract';
 
 import { invalidField } from '../errors';
+
+/** The usual sort key: a time, then an id to break ties. */
+export const timeAndId = z.tuple([z.iso.datetime({ precision: 3 }).regex(/^[1-9]/), id]);
+
+/** Where a newest-first list starts: after every real key. */
+export const NEWEST = ['9999-01-01T00:00:00.000Z', '00000000-0000-0000-0000-000000000000'] as const;
 
 /** The sort key at which the last page ended, or undefined for the first page. */
 export function readCursor<Key>(
@@ -29,4 +36,15 @@ export function toPage<Row, Shown>(
     data: rows.slice(0, limit).map(show),
     next: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null,
   };
+}
+
+/** Pages a list that a limit keeps short, such as a Fold's members, from all of its rows. */
+export function sliceToPage<Row>(rows: Row[], { cursor, limit }: PageQuery): Page<Row> {
+  const start = readCursor(cursor, z.int().nonnegative()) ?? 0;
+  return toPage(
+    rows.slice(start),
+    limit,
+    () => start + limit,
+    (row) => row
+  );
 }

@@ -1,10 +1,8 @@
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 import type {
-  Availability,
   FoldKind,
   Incident,
-  ItemAction,
   ItemCard,
   LoanEventKind,
   LoanState,
@@ -97,7 +95,7 @@ export interface Tables {
     platform: 'ios' | 'android' | 'web';
     updatedAt: GeneratedTimestamp;
   };
-  deliveries: { deviceId: string; notificationId: string };
+  deliveries: { deviceId: string; notificationId: string; queuedAt: GeneratedTimestamp };
 
   folds: {
     id: Generated<string>;
@@ -129,6 +127,7 @@ export interface Tables {
     careNote: string | null;
     archived: Generated<boolean>;
     status: GeneratedAlways<ItemCard['status']>;
+    dueDate: GeneratedAlways<CalendarDate | null>;
     createdAt: GeneratedTimestamp;
     updatedAt: GeneratedTimestamp;
   };
@@ -139,9 +138,7 @@ export interface Tables {
     hidden: Generated<boolean>;
     listedAt: GeneratedTimestamp;
   };
-  itemCards: Omit<ItemCard, 'availability' | 'actions'> & {
-    availability: Availability;
-    actions: ItemAction[];
+  itemCards: ItemCard & {
     searchName: string;
     careNote: string | null;
     createdAt: string;
@@ -162,7 +159,6 @@ export interface Tables {
     borrowerConfirmed: Generated<boolean>;
     extensionDate: CalendarDate | null;
     askedBackAt: Timestamp | null;
-    returnedAt: Timestamp | null;
     itemName: Generated<string>;
     itemPhotoPath: string | null;
     careNote: string | null;
@@ -171,6 +167,8 @@ export interface Tables {
     remindAt: Timestamp | null;
     remindedOn: CalendarDate | null;
     overdueReminders: Generated<number>;
+    isOpen: GeneratedAlways<boolean>;
+    isActive: GeneratedAlways<boolean>;
     createdAt: GeneratedTimestamp;
     updatedAt: GeneratedTimestamp;
   };
@@ -189,6 +187,8 @@ export interface Tables {
     id: Generated<string>;
     seq: GeneratedAlways<number>;
     loanId: string;
+    ownerId: Generated<string>;
+    borrowerId: Generated<string>;
     openedBy: Generated<string>;
     type: Incident['type'];
     description: string;

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+
+import { sql } from 'kysely';
+
+import { limits } from '@folds/contract';
+import type { Fold } from '@folds/contract';
+
+import type { Caller } from '../../platform/database/gateway';
+import { ApiError, forbidden, found } from '../../platform/errors';
+
+type FoldFields = Pick<Fold, 'name' | 'kind'>;
+
+/** The caller's Folds, in the order that they joined them. */
+export const selectMyFolds = ({ db, userId }: Caller) =>
+  db
+    .selectFrom('memberships as mine')
+    .innerJoin('folds', 'folds.id', 'mine.foldId')
+    .select(['id', 'name', 'kind', 'adminId', 'createdAt'])
+    .select([
+      sql<Fold['role']>`case when admin_id = mine.user_id then 'admin' else 'member' end`.as(
+        'role'
+      ),
+      sql<number>`(select count(*) from memberships where fold_id = folds.id)`.as('memberCount'),
+      sql<number>`(select count(*) from item_visibility where fold_id = folds.id and not hidden)`.as(
+        'itemCount'
+      ),
+    ])
+    .where('mine.userId', '=', userId)
+    .orderBy('mine.seq');
+
+export const getFold = async (caller: Caller, id: string): Promise<Fold> =>
+  found(await selectMyFolds(caller).where('id', '=', id).executeTakeFirst());
+
+export async function requireAdmin({ db, userId }: Caller, id: string) {
+  const fold = await db
+    .selectFrom('folds')
+    .select('adminId')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (found(fold).adminId !== userId) throw forbidden('Only the Fold’s admin can do that.');
+}
+
+export const lockFold = ({ db }: Caller, id: string) => sql`select lock_fold(${id})`.execute(db);
+
+export async function lockAsAdmin(caller: Caller, id: string) {
+  await lockFold(caller, id);
+  await requireAdmin(caller, id);
+}
+
+/** Keeps the caller in their Folds, so that what they share or ask for is not left behind by a removal. */
+export const holdMyFolds = ({ db }: Caller) => sql`select hold_my_folds()`.execute(db);
+
+/** The Fold that the caller has just entered, unless it is one too many. */
+export async function enteredFold(caller: Caller, id: string): Promise<Fold> {
+  const { count } = await caller.db
+    .selectNoFrom(sql<number>`cardinality(my_folds())`.as('count'))
+    .executeTakeFirstOrThrow();
+  if (count > limits.foldsPerAccount) {
+    const message = `You can be in at most ${limits.foldsPerAccount} Folds. Leave one first.`;
+    throw new ApiError('limit_reached', message);
+  }
+  return getFold(caller, id);
+}
+
+export async function createFold(caller: Caller, fields: FoldFields) {
+  // Made here because the row stays hidden, even from `returning`, until its founder is a member.
+  const id = randomUUID();
+  await caller.db
+    .insertInto('folds')
+    .values({ id, ...fields })
+    .execute();
+  return enteredFold(caller, id);
+}
+
+export async function updateFold(caller: Caller, id: string, changes: Partial<FoldFields>) {
+  await lockAsAdmin(caller, id);
+  if (Object.keys(changes).length > 0) {
+    await caller.db.updateTable('folds').set(changes).where('id', '=', id).execute();
+  }
+  return getFold(caller, id);
+}
+
+export async function deleteFold(caller: Caller, id: string) {
+  await lockAsAdmin(caller, id);
+  await caller.db.deleteFrom('folds').where('id', '=', id).execute();
+}

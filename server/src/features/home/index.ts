@@ -1,0 +1,36 @@
+import { sql } from 'kysely';
+
+import { api } from '@folds/contract';
+import type { Home } from '@folds/contract';
+
+import type { Caller } from '../../platform/database/gateway';
+import type { Feature } from '../../platform/feature';
+import { selectMyFolds } from '../folds/folds';
+import { myRole } from '../loans/detail';
+import { unreadCount } from '../notifications/inbox';
+
+import { actionNeeded } from './action-needed';
+
+const isOut = sql`state in ('handed_off', 'returning')`;
+
+const counts = sql<Home['counts']>`(
+  select json_build_object(
+    'lentOut', count(*) filter (where ${isOut} and ${myRole} = 'owner'),
+    'borrowed', count(*) filter (where ${isOut} and ${myRole} = 'borrower'),
+    'waiting', count(*) filter (where not ${isOut}),
+    'unread', ${unreadCount})
+  from loans where is_open)`;
+
+async function getHome(caller: Caller): Promise<Home> {
+  const [folds, rest] = await Promise.all([
+    selectMyFolds(caller).execute(),
+    caller.db
+      .selectNoFrom([actionNeeded.as('actionNeeded'), counts.as('counts')])
+      .executeTakeFirstOrThrow(),
+  ]);
+  return { folds, ...rest };
+}
+
+export const home: Feature = {
+  routes: ({ handle }) => handle(api.getHome, getHome),
+};

@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+
+import type { ItemAction, ItemCard } from '@folds/contract';
+
+import type { Caller } from '../../platform/database/gateway';
+import { conflict, forbidden, found } from '../../platform/errors';
+
+import { cardColumns } from './grid';
+
+const neverForOwners: ItemAction[] = ['ask', 'claims', 'withdraw-claim'];
+const forEither: ItemAction[] = ['confirm-handoff'];
+
+function whyNot({ availability }: ItemCard, action: ItemAction): string {
+  if (action === 'restore') return 'This item is not archived.';
+  if (action === 'ask') {
+    return availability === 'passing_along' || availability === 'unavailable'
+      ? 'This item is not being lent at the moment.'
+      : 'You have already asked for this item.';
+  }
+  return {
+    archived: 'This item is archived.',
+    reserved: 'This item is promised to someone. Finish or cancel that loan first.',
+    on_loan: 'This item is on loan. Finish that loan first.',
+    passing_along: 'This offer has moved on. Have another look.',
+    unavailable: 'This item is not on offer to you.',
+    available:
+      action === 'pass-along'
+        ? 'Share this item with a Fold first.'
+        : 'This item is not being passed along.',
+  }[availability];
+}
+
+export async function getCard({ db }: Caller, id: string): Promise<ItemCard> {
+  const card = db.selectFrom('itemCards as card').select(cardColumns).where('id', '=', id);
+  return found(await card.executeTakeFirst());
+}
+
+/** Refuses whatever the item's `actions` do not list: 403 for the wrong person, else 409. */
+export function requireItemAction({ userId }: Caller, card: ItemCard, action: ItemAction) {
+  if (card.actions.includes(action)) return;
+  const isOwner = card.ownerId === userId;
+  if (!forEither.includes(action) && isOwner === neverForOwners.includes(action)) {
+    throw forbidden(isOwner ? 'This item is your own.' : 'Only the item’s owner can do that.');
+  }
+  throw conflict(whyNot(card, action));
+}
+
+export async function lockItem(caller: Caller, id: string): Promise<ItemCard> {
+  await sql`select lock_item(${id})`.execute(caller.db);
+  return getCard(caller, id);
+}
+
+export async function lockItemFor(caller: Caller, id: string, action: ItemAction) {
+  const card = await lockItem(caller, id);
+  requireItemAction(caller, card, action);
+  return card;
+}

@@ -1,0 +1,78 @@
+import { limits } from '@folds/contract';
+import type { Api, InputOf } from '@folds/contract';
+
+import type { Caller } from '../../platform/database/gateway';
+import { ApiError } from '../../platform/errors';
+import { holdMyFolds } from '../folds/folds';
+
+import { requireMyFolds, setAudience } from './audience';
+import { getItem } from './detail';
+import { lockItemFor } from './guard';
+import { searchable } from './search';
+
+type ItemFields = InputOf<Api['createItem']>['body'];
+
+export async function requireRoomForAnItem({ db, userId }: Caller) {
+  const lastAllowed = await db
+    .selectFrom('items')
+    .select('id')
+    .where('ownerId', '=', userId)
+    .offset(limits.itemsPerAccount - 1)
+    .limit(1)
+    .executeTakeFirst();
+  if (lastAllowed) {
+    const message = `You can keep at most ${limits.itemsPerAccount} items. Delete one first.`;
+    throw new ApiError('limit_reached', message);
+  }
+}
+
+export async function createItem(
+  caller: Caller,
+  { name, photoPath, careNote, foldIds }: ItemFields
+) {
+  await requireMyFolds(caller, foldIds);
+  await requireRoomForAnItem(caller);
+  const { id } = await caller.db
+    .insertInto('items')
+    .values({ name, searchName: searchable(name), photoPath, careNote: careNote || null })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await setAudience(caller, id, foldIds);
+  return getItem(caller, id);
+}
+
+export async function updateItem(caller: Caller, id: string, changes: Partial<ItemFields>) {
+  const { name, photoPath, careNote, foldIds } = changes;
+  if (foldIds) await requireMyFolds(caller, foldIds);
+  await lockItemFor(caller, id, 'edit');
+  await caller.db
+    .updateTable('items')
+    .set({
+      name,
+      searchName: name && searchable(name),
+      photoPath,
+      careNote: careNote === '' ? null : careNote,
+      updatedAt: caller.now,
+    })
+    .where('id', '=', id)
+    .execute();
+  if (foldIds) await setAudience(caller, id, foldIds);
+  return getItem(caller, id);
+}
+
+export async function setArchived(caller: Caller, id: string, archived: boolean) {
+  await holdMyFolds(caller);
+  await lockItemFor(caller, id, archived ? 'archive' : 'restore');
+  await caller.db
+    .updateTable('items')
+    .set({ archived, updatedAt: caller.now })
+    .where('id', '=', id)
+    .execute();
+  return getItem(caller, id);
+}
+
+export async function deleteItem(caller: Caller, id: string) {
+  await holdMyFolds(caller);
+  await lockItemFor(caller, id, 'delete');
+  await caller.db.deleteFrom('items').where('id', '=', id).execute();
+}

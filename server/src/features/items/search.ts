@@ -1,0 +1,38 @@
+import { sql } from 'kysely';
+
+/** Letters that Unicode does not take apart, as people type them on a plain keyboard. */
+const plainSpelling: Record<string, string> = {
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
+
+/** Text without case or accents, in any script. Vowel signs that are letters in their own right stay. */
+export const searchable = (text: string): string =>
+  text
+    .normalize('NFKD')
+    // Going through upper case also turns ß into ss and ı into i.
+    .toLowerCase()
+    .toUpperCase()
+    .toLowerCase()
+    .replace(/(?=\p{Mark})\p{Diacritic}|\p{Default_Ignorable_Code_Point}/gu, '')
+    .replace(/\P{ASCII}/gu, (letter) => plainSpelling[letter] ?? letter)
+    .normalize('NFC');
+
+/** Matches items whose name holds every word of `query`, in any order. */
+export function nameMatches(query: string) {
+  const patterns = searchable(query)
+    .split(/\s+/)
+    .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return sql<boolean>`search_name like all (${patterns})`;
+}

@@ -1,0 +1,80 @@
+import { sql } from 'kysely';
+import type { InferResult } from 'kysely';
+
+import type { Loan, LoanRole, LoanSummary } from '@folds/contract';
+
+import type { Caller } from '../../platform/database/gateway';
+import type { Db } from '../../platform/database/kysely';
+import { personIn } from '../../platform/database/person';
+import { found } from '../../platform/errors';
+
+import { actionsOn, obstacleTo } from './rules';
+
+export const myRole = sql<LoanRole>`case when owner_id = (select me()) then 'owner' else 'borrower' end`;
+export const isOverdue = sql<boolean>`(state = 'handed_off' and ends_at <= (select app_now()))`;
+
+/** An agreed incident reads as closed from its closing time, even before the job has run. */
+export const incidentState = sql`case when closes_at <= (select app_now()) then 'closed' else incidents.state end`;
+
+const latestIncident = sql<LoanSummary['incident']>`(
+  select json_build_object('id', id, 'type', type, 'state', ${incidentState}, 'memberLeft', member_left)
+  from incidents where loan_id = loans.id order by seq desc limit 1)`;
+
+const canCloseAsLost = sql<boolean>`(state in ('handed_off', 'returning') and owner_id = (select me())
+  and exists (select from incidents where loan_id = loans.id and type = 'lost'))`;
+
+const itemTaken = sql<boolean>`(state = 'requested'
+  and exists (select from items where id = loans.item_id and lending is not null))`;
+
+const partnerGone = sql<boolean>`(state = 'returned'
+  and exists (select from users where id in (loans.owner_id, loans.borrower_id) and deleted_at is not null))`;
+
+export const selectLoans = (db: Db) =>
+  db
+    .selectFrom('loans')
+    .select(['id', 'itemId', 'ownerId', 'borrowerId', 'foldId', 'fromDate', 'untilDate', 'message'])
+    .select(['state', 'ownerConfirmed', 'borrowerConfirmed', 'extensionDate', 'askedBackAt'])
+    .select(['itemName', 'itemPhotoPath', 'careNote', 'foldName', 'createdAt', 'updatedAt'])
+    .select([
+      personIn('loans.ownerId').as('owner'),
+      personIn('loans.borrowerId').as('borrower'),
+      myRole.as('role'),
+      isOverdue.as('overdue'),
+      latestIncident.as('incident'),
+      canCloseAsLost.as('canCloseAsLost'),
+      itemTaken.as('itemTaken'),
+      partnerGone.as('partnerGone'),
+      sql<boolean>`ends_at <= (select app_now())`.as('lapsed'),
+    ]);
+
+export type LoanRow = InferResult<ReturnType<typeof selectLoans>>[number];
+
+export function toLoanSummary(row: LoanRow, now: Date): LoanSummary {
+  const { lapsed, itemTaken, partnerGone, askedBackAt, createdAt, ...shown } = row;
+  return { ...shown, actions: actionsOn(row, now), acceptBlocked: obstacleTo('accept', row, now) };
+}
+
+const events = sql<Loan['events']>`(
+  select coalesce(json_agg(json_build_object(
+    'id', id, 'kind', kind, 'actorId', actor_id, 'note', note, 'untilDate', until_date, 'at', at
+  ) order by seq), '[]')
+  from loan_events where loan_id = loans.id)`;
+
+const canAskAgain = sql<boolean>`(not is_open and borrower_id = (select me())
+  and exists (select from item_cards where id = loans.item_id and 'ask' = any (actions)))`;
+
+export async function getLoan({ db, now }: Caller, id: string): Promise<Loan> {
+  const row = found(
+    await selectLoans(db)
+      .select([events.as('events'), canAskAgain.as('canAskAgain')])
+      .where('id', '=', id)
+      .executeTakeFirst()
+  );
+  return { ...toLoanSummary(row, now), events: row.events, canAskAgain: row.canAskAgain };
+}
+
+/** The loan as it stands once nobody else can change it or its item. */
+export async function lockLoan({ db }: Caller, id: string): Promise<LoanRow> {
+  await sql`select lock_loan(${id})`.execute(db);
+  return found(await selectLoans(db).where('id', '=', id).executeTakeFirst());
+}

@@ -1,0 +1,100 @@
+import { sql } from 'kysely';
+
+import { limits } from '@folds/contract';
+import type { Alert, Api, InputOf } from '@folds/contract';
+
+import { DAY, later } from '../../platform/clock';
+import type { Caller } from '../../platform/database/gateway';
+import { found } from '../../platform/errors';
+import { EVERY_HOUR } from '../../platform/scheduler';
+import type { Job } from '../../platform/scheduler';
+
+import { selectNotifications, toNotification } from './inbox';
+import { getPrefs } from './prefs';
+import { wording } from './wording';
+
+const MAX_DEVICES = 20;
+
+export async function registerDevice(
+  { db, userId, sessionId, now }: Caller,
+  { token, platform }: InputOf<Api['registerDevice']>['body']
+) {
+  const device = await db
+    .insertInto('deviceTokens')
+    .values({ sessionId, token, platform })
+    .onConflict((existing) =>
+      existing.columns(['userId', 'token']).doUpdateSet({ sessionId, platform, updatedAt: now })
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+  const longestIdle = db
+    .selectFrom('deviceTokens')
+    .select('id')
+    .where('userId', '=', userId)
+    .orderBy('updatedAt', 'desc')
+    .offset(MAX_DEVICES);
+  await db.deleteFrom('deviceTokens').where('id', 'in', longestIdle).execute();
+  return device;
+}
+
+export async function unregisterDevice({ db }: Caller, id: string) {
+  found(
+    await db.deleteFrom('deviceTokens').where('id', '=', id).returning('id').executeTakeFirst()
+  );
+}
+
+async function queuedFor({ db }: Caller, id: string): Promise<string[]> {
+  const device = await db
+    .selectFrom('deviceTokens')
+    .select(
+      sql<
+        string[]
+      >`array(select notification_id from deliveries where device_id = device_tokens.id)`.as(
+        'queued'
+      )
+    )
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return found(device).queued;
+}
+
+/** Nearly every poll finds nothing, and then costs two index probes. */
+export async function pollAlerts(caller: Caller, deviceId: string): Promise<{ alerts: Alert[] }> {
+  const queued = await queuedFor(caller, deviceId);
+  if (queued.length === 0) return { alerts: [] };
+
+  const prefs = await getPrefs(caller);
+  const rows = await selectNotifications(caller.db)
+    .where(sql<boolean>`id = any (${queued})`)
+    .orderBy('seq')
+    .limit(limits.maxPageSize)
+    .execute();
+  const alerts = rows.map((row) => {
+    const [toggle] = wording[row.kind];
+    return { ...toNotification(row), silent: row.readAt !== null || !prefs[toggle] };
+  });
+  return { alerts };
+}
+
+export async function acknowledgeAlerts(caller: Caller, deviceId: string, ids: string[]) {
+  await queuedFor(caller, deviceId);
+  const taken = await caller.db
+    .deleteFrom('deliveries')
+    .where('deviceId', '=', deviceId)
+    .where(sql<boolean>`notification_id = any (${ids})`)
+    .returning('notificationId')
+    .execute();
+  return { ids: taken.map((delivery) => delivery.notificationId) };
+}
+
+/** Week-old news should not ring, and an abandoned device should not pile it up. */
+export const dropStaleDeliveries: Job = {
+  name: 'drop stale deliveries',
+  schedule: EVERY_HOUR,
+  run: ({ system, clock }) =>
+    system.db
+      .deleteFrom('deliveries')
+      .where('queuedAt', '<', later(clock.now(), -7 * DAY).toISOString())
+      .execute(),
+};

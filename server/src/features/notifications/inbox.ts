@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import type { InferResult } from 'kysely';
+import { z } from 'zod';
+
+import type { Notification, Page, PageQuery } from '@folds/contract';
+
+import type { Caller } from '../../platform/database/gateway';
+import type { Db } from '../../platform/database/kysely';
+import { readCursor, toPage } from '../../platform/database/paging';
+import { optionalPersonIn } from '../../platform/database/person';
+
+import { wording } from './wording';
+
+export const selectNotifications = (db: Db) =>
+  db
+    .selectFrom('notifications')
+    .select(['id', 'seq', 'kind', 'loanId', 'incidentId', 'foldId', 'itemId', 'at', 'readAt'])
+    .select([
+      optionalPersonIn('notifications.actorId').as('actor'),
+      sql<string | null>`coalesce(subject, (select item_name from loans where id = loan_id))`.as(
+        'subject'
+      ),
+    ]);
+
+type Row = InferResult<ReturnType<typeof selectNotifications>>[number];
+
+export function toNotification({ seq, subject, ...row }: Row): Notification {
+  const [, sentence] = wording[row.kind];
+  // A name is erased when the person who typed it deletes their account.
+  const what = subject ?? (row.kind.startsWith('fold_') ? 'a Fold' : 'Removed item');
+  return { ...row, message: sentence(row.actor?.displayName ?? 'Someone', what) };
+}
+
+export async function listNotifications(
+  { db, userId }: Caller,
+  { cursor, limit }: PageQuery
+): Promise<Page<Notification>> {
+  const rows = await selectNotifications(db)
+    .where('userId', '=', userId)
+    .where('seq', '<', readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER)
+    .orderBy('seq', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit, (row) => row.seq, toNotification);
+}
+
+/** A badge stops at "99+", so the count stops too. */
+export const unreadCount = sql<number>`(select count(*) from (
+  select from notifications where user_id = (select me()) and read_at is null limit 100) unread)`;
+
+export async function markRead({ db, userId, now }: Caller, ids: string[] | undefined) {
+  await db
+    .updateTable('notifications')
+    .set({ readAt: now })
+    .where('userId', '=', userId)
+    .where('readAt', 'is', null)
+    .$if(ids !== undefined, (query) => query.where(sql<boolean>`id = any (${ids})`))
+    .execute();
+  return db.selectNoFrom(unreadCount.as('unread')).executeTakeFirstOrThrow();
+}
