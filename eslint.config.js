@@ -43,7 +43,7 @@ const zones = [
 const tests = ['**/*.test.*', 'e2e/**', '*/test/**'];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'mobile/android', 'mobile/ios', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', '.data', 'mobile/android', 'mobile/ios', 'test-results']),
   js.configs.recommended,
   typescript.configs.strict,
   {

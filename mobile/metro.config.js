@@ -1,9 +1,14 @@
 const path = require('node:path');
 
+const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
+
+// Metro's cache is shared by every checkout on the machine, and what it holds has the app's config
+// compiled in. Without this, a build could carry another's version or server address.
+config.cacheVersion = JSON.stringify(getConfig(__dirname, { isPublicConfig: true }).exp);
 
 // zod's index pulls in its messages in every language. English is imported by its own path.
 const isZodLocaleIndex = (context, name) =>

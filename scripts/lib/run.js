@@ -36,3 +36,9 @@ export function run(command, { env, ...options } = {}) {
   });
   return status === 0;
 }
+
+/** npm passes SIGTERM only to the shell that it started us in, and some shells just die of it. */
+export function stopWithParent() {
+  const parent = process.ppid;
+  setInterval(() => process.ppid !== parent && process.kill(process.pid), 200).unref();
+}
