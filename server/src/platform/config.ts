@@ -17,6 +17,16 @@ const publicUrl = z
   .refine(({ pathname }) => pathname === '/', 'must have no path')
   .transform(({ origin }) => origin);
 
+const namedRange = z.enum(['loopback', 'linklocal', 'uniquelocal']);
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), namedRange]);
+const proxies = z
+  .string()
+  .transform((list) => list.split(/[\s,]+/))
+  .refine(
+    (list) => list.every((entry) => proxy.safeParse(entry).success),
+    'must be addresses or ranges, such as 127.0.0.1,10.0.0.0/8'
+  );
+
 const portMessage = 'must be a number from 0 to 65535';
 
 const settings = z.object({
@@ -33,7 +43,7 @@ const settings = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
   FOLDS_PUBLIC_URL: publicUrl.optional(),
-  FOLDS_TRUST_PROXY: z.string().optional(),
+  FOLDS_TRUST_PROXY: proxies.optional(),
   FOLDS_SIGNUP: z.enum(['open', 'invite'], 'must be "open" or "invite"').default('open'),
 });
 

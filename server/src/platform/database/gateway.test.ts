@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+
+import { sql } from 'kysely';
+import { afterAll, describe, expect, inject, test } from 'vitest';
+
+import { makeStorage } from '../../../test/storage';
+import { systemClock } from '../clock';
+import { readConfig } from '../config';
+
+import { openDatabase } from './database';
+
+const storage = await makeStorage(inject('template'));
+const { gateway, system, close } = await openDatabase(
+  readConfig({ ...storage.settings }),
+  systemClock
+);
+afterAll(() => close().then(storage.remove));
+
+async function makeSession() {
+  const [id, userId] = [randomUUID(), randomUUID()];
+  const { db } = system;
+  await db.insertInto('users').values({ id: userId }).execute();
+  await db.insertInto('credentials').values({ userId, username: id, passwordHash: '' }).execute();
+  await db
+    .insertInto('sessions')
+    .values({ id, userId, refreshHash: id, expiresAt: new Date() })
+    .execute();
+  return { id, userId };
+}
+const [ada, ben] = [await makeSession(), await makeSession()];
+
+const identity = async ({ db }) =>
+  (await sql`select current_user as role, me() as id, pg_backend_pid() as connection`.execute(db))
+    .rows[0];
+
+describe.each(['read', 'change'] as const)('a %s', (access) => {
+  const run = gateway[access];
+
+  test('runs as the unprivileged role, and leaves no identity on its connection', async () => {
+    const before = await identity(system);
+    expect(await run(ada, identity)).toEqual({ ...before, role: 'folds_member', id: ada.userId });
+    expect(await identity(system)).toEqual({ ...before, id: null });
+    await expect(run(ada, ({ db }) => sql`select 1 / 0`.execute(db))).rejects.toThrow('zero');
+    expect(await identity(system)).toEqual({ ...before, id: null });
+  });
+
+  test('keeps its own identity among others', async () => {
+    const sessions = Array.from({ length: 30 }, (_, index) => (index % 2 ? ada : ben));
+    const seen = await Promise.all(sessions.map((session) => run(session, identity)));
+    expect(seen.map(({ id }) => id)).toEqual(sessions.map(({ userId }) => userId));
+  });
+
+  test('is refused once its session has gone', async () => {
+    await expect(run({ ...ada, id: randomUUID() }, identity)).rejects.toMatchObject({
+      hint: 'signed_out',
+    });
+  });
+
+  test.each(['signingKeys', 'credentials', 'signInCodes', 'passwordResets', 'sessions'] as const)(
+    'cannot read the secrets in %s',
+    async (table) => {
+      const work = ({ db }) => db.selectFrom(table).selectAll().execute();
+      await expect(run(ada, work)).rejects.toThrow('permission denied');
+    }
+  );
+});
+
+test('a change that fails leaves nothing behind, and its handle is then dead', async () => {
+  let late;
+  const failing = gateway.change(ada, async (caller) => {
+    late = caller;
+    await caller.db.updateTable('users').set({ displayName: 'Half done' }).execute();
+    throw new Error('Stopped.');
+  });
+  await expect(failing).rejects.toThrow('Stopped.');
+  await expect(identity(late)).rejects.toThrow('has ended');
+  const names = await gateway.read(ada, ({ db }) =>
+    db.selectFrom('users').select('displayName').execute()
+  );
+  expect(names).toEqual([{ displayName: null }]);
+});
+
+test('every table has row security', async () => {
+  const open = sql`select tablename from pg_tables where schemaname = 'public' and not rowsecurity`;
+  expect((await open.execute(system.db)).rows).toEqual([]);
+});
+
+test("deleting someone's credentials ends their sessions", async () => {
+  const cy = await makeSession();
+  await system.db.deleteFrom('credentials').where('userId', '=', cy.userId).execute();
+  await expect(gateway.read(cy, identity)).rejects.toMatchObject({ hint: 'signed_out' });
+});
