@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { hash, verify } from '@node-rs/argon2';
 import { sql } from 'kysely';
 
@@ -16,7 +17,7 @@ export interface Proof {
 interface Attempt {
   username: string;
   password: string;
-  /** The network address that it came from. */
+  /** Where it came from. All the IPv6 addresses of one household count as one. */
   address: string;
 }
 
@@ -44,9 +45,10 @@ export async function checkPassword(
 
   // Failures count against one password, so a reset lets its owner straight back in.
   const account = found ? `known:${found.passwordId}` : `unknown:${username}`;
+  const network = normalizeIP(address);
   const allowances = {
-    [`password:${address}:${account}`]: FAILURES.accountAtAddress,
-    [`password:${address}`]: FAILURES.address,
+    [`password:${network}:${account}`]: FAILURES.accountAtAddress,
+    [`password:${network}`]: FAILURES.address,
     [`password:${account}`]: FAILURES.account,
   };
   async function attempt() {
@@ -99,5 +101,9 @@ export function createAccount(
         );
     });
   }
-  return context.throttle({ [`sign-up:${address}`]: FAILURES.address }, attempt, isRefusal);
+  return context.throttle(
+    { [`sign-up:${normalizeIP(address)}`]: FAILURES.address },
+    attempt,
+    isRefusal
+  );
 }

@@ -42,7 +42,7 @@ function otherScreen({ screen, ...link }: Authorization, typed?: string) {
 
 const signInForm = (link: Authorization, typed?: string): Form => ({
   title: 'Sign in',
-  text: 'Lend and borrow with people you know.',
+  text: 'Welcome back to Folds.',
   inputs: [usernameInput(typed), passwordInput('Password')],
   button: 'Sign in',
   footer: html`<p>New to Folds? <a href="${otherScreen(link, typed)}">Create account</a></p>

@@ -1,6 +1,10 @@
 import { html } from './html';
 
-export const logo = html`<p class="logo">Folds</p>`;
+export const logo = html`<svg role="img" aria-label="Folds" viewBox="-30 -30 160 160">
+  <path d="M22 34 46 10v62L27.1 90.9A3 3 0 0 1 22 88.8Z" opacity=".62" />
+  <path d="M46 10h35.8a3 3 0 0 1 2.1 5.1L67.3 31.7a8 8 0 0 1-5.6 2.3H22Z" />
+  <path d="M46 44h23.8a3 3 0 0 1 2.1 5.1L55.3 65.7a8 8 0 0 1-5.6 2.3H22Z" />
+</svg>`;
 
 /** The app's own sign-in card, in the colours of LOOK.md. */
 export const styles = html`<style>
@@ -59,12 +63,14 @@ export const styles = html`<style>
   footer {
     color: var(--muted);
     text-align: center;
+    text-wrap: balance;
   }
-  .logo {
+  svg {
+    width: 56px;
     margin-bottom: 8px;
-    color: var(--brand);
-    font-size: 1.125rem;
-    font-weight: 700;
+    border-radius: 14px;
+    background: linear-gradient(135deg, #7c3aed, #5b21b6);
+    fill: #ffffff;
   }
   h1 {
     color: var(--ink);

@@ -40,7 +40,6 @@ function securityPolicy(redirectUri?: string) {
   return [
     "default-src 'none'",
     "style-src 'unsafe-inline'",
-    "font-src 'self'",
     'img-src data:',
     "base-uri 'none'",
     "frame-ancestors 'none'",
