@@ -1,0 +1,52 @@
+import type { ItemCard } from '@folds/contract';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Photo } from '@/components/Photo';
+import { Text } from '@/components/Text';
+
+import { availabilityLooks, dueBack } from '../availability';
+
+import { AvailabilityPill } from './AvailabilityPill';
+
+interface ItemTileProps {
+  item: ItemCard;
+  mine: boolean;
+}
+
+/** Memoised, so that typing a search does not redraw every photo. */
+export const ItemTile = memo(function ItemTile({ item, mine }: ItemTileProps) {
+  const navigation = useNavigation();
+  const due = dueBack(item);
+  const spoken = [item.name, availabilityLooks[item.availability].label, due, mine && 'Yours'];
+
+  return (
+    <Card
+      padded={false}
+      className="grow"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Item', { id: item.id })}>
+      <View>
+        <Photo path={item.photoPath} size="thumb" className="aspect-square w-full" />
+        <View className="absolute bottom-2 left-2 right-2">
+          <AvailabilityPill item={item} />
+        </View>
+        {mine && (
+          <View className="absolute right-2 top-2 rounded-xl bg-scrim/60 px-2.5 py-1">
+            <Text variant="tag" color="onPrimary">
+              Yours
+            </Text>
+          </View>
+        )}
+      </View>
+      <View className="gap-0.5 px-3 pb-3 pt-2.5">
+        <Text variant="strong" numberOfLines={2}>
+          {item.name}
+        </Text>
+        {due && <Text variant="caption">{due}</Text>}
+      </View>
+    </Card>
+  );
+});
