@@ -6,8 +6,8 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-// Metro's cache is shared by every checkout on the machine, and what it holds has the app's config
-// compiled in. Without this, a build could carry another's version or server address.
+// Metro's cache holds code with the app's config compiled in. Without this, a build could carry
+// the version or server address of an earlier one.
 config.cacheVersion = JSON.stringify(getConfig(__dirname, { isPublicConfig: true }).exp);
 
 // zod's index pulls in its messages in every language. English is imported by its own path.

@@ -59,7 +59,8 @@ const settings = {
 const watch = ['watch', '--clear-screen=false', '--include=server/migrations/*'];
 start('.', 'tsx/cli', [...watch, 'server/src/cli/main.ts', 'serve'], settings, 'ignore');
 const app = { ...quietExpo, FOLDS_BUILD: 'development' };
-start('mobile', 'expo/bin/cli', ['start', '--dev-client', `--port=${metro}`], app, 'inherit');
+const reach = host === '127.0.0.1' ? '--localhost' : '--lan';
+start('mobile', 'expo/bin/cli', ['start', reach, `--port=${metro}`], app, 'inherit');
 
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
 stopWithParent();
