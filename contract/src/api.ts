@@ -1,6 +1,6 @@
 import { accountApi } from './account';
 import { authApi } from './auth';
-import { diagnosticsApi } from './diagnostics';
+import { diagnosticsApiFor } from './diagnostics';
 import { foldsApi } from './folds';
 import { homeApi } from './home';
 import { incidentsApi } from './incidents';
@@ -11,11 +11,9 @@ import { notificationsApi } from './notifications';
 import { passAlongApi } from './pass-along';
 import { tripsApi } from './trips';
 
-/** Every JSON route that needs a signed-in caller, by name. */
-export const api = {
+const features = {
   ...accountApi,
   ...authApi,
-  ...diagnosticsApi,
   ...foldsApi,
   ...homeApi,
   ...incidentsApi,
@@ -25,5 +23,11 @@ export const api = {
   ...notificationsApi,
   ...passAlongApi,
   ...tripsApi,
+};
+
+/** Every JSON route that needs a signed-in caller, by name. */
+export const api = {
+  ...features,
+  ...diagnosticsApiFor(Object.keys(features) as (keyof typeof features)[]),
 };
 export type Api = typeof api;

@@ -2,6 +2,7 @@ import type { Feature } from '../platform/feature';
 
 import { account } from './account';
 import { auth } from './auth';
+import { diagnostics } from './diagnostics';
 import { folds } from './folds';
 import { home } from './home';
 import { items } from './items';
@@ -9,4 +10,14 @@ import { loans } from './loans';
 import { media } from './media';
 import { notifications } from './notifications';
 
-export const features: Feature[] = [auth, media, notifications, folds, items, loans, home, account];
+export const features: Feature[] = [
+  auth,
+  diagnostics,
+  media,
+  notifications,
+  folds,
+  items,
+  loans,
+  home,
+  account,
+];

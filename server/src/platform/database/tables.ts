@@ -58,6 +58,19 @@ export interface Tables {
     expiresAt: Timestamp;
   };
 
+  diagnostics: {
+    seq: GeneratedAlways<number>;
+    at: GeneratedTimestamp;
+    kind: 'crash' | 'timing';
+    platform: string;
+    appVersion: string;
+    screen: string | null;
+    errorType: string | null;
+    timed: string | null;
+    endpoint: string | null;
+    durationMs: number | null;
+  };
+
   media: {
     path: string;
     uploaderId: Generated<string>;
