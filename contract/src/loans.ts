@@ -85,6 +85,7 @@ export const loanSummary = z.object({
   borrower: person,
   role: z.enum(['owner', 'borrower']).describe("The caller's."),
   overdue: z.boolean(),
+  lost: z.boolean().describe('Its owner closed it as lost.'),
   ownerConfirmed: z.boolean().describe('Of the handoff.'),
   borrowerConfirmed: z.boolean(),
   extensionDate: calendarDate.nullable().describe('A later until-date that awaits an answer.'),

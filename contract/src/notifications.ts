@@ -70,8 +70,8 @@ export const notificationsApi = {
   readNotifications: endpoint({
     method: 'POST',
     path: '/notifications/read',
-    summary: 'Mark some notifications read, or all of them without `ids`',
-    body: z.object({ ids: ids.optional() }),
+    summary: 'Mark notifications read: these `ids`, those about one loan, or with neither, all',
+    body: z.object({ ids: ids.optional(), loanId: id.optional() }),
     response: z.object({ unread: z.int() }),
   }),
   getNotificationPrefs: endpoint({

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, type PropsWithChildren } from 'react';
 
+import { useAlerts } from '@/features/notifications/hooks/useAlerts';
 import type { StackParams } from '@/services/routes';
 
 import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
@@ -62,6 +63,7 @@ export function SetupStack() {
 }
 
 export function SignedInStack() {
+  useAlerts();
   return (
     <Stack.Navigator screenOptions={screenOptions} screenLayout={onePerRecord}>
       <Stack.Screen name="Tabs" component={Tabs} />

@@ -23,6 +23,9 @@ const latestIncident = sql<LoanSummary['incident']>`(
 const canCloseAsLost = sql<boolean>`(state in ('handed_off', 'returning') and owner_id = (select me())
   and exists (select from incidents where loan_id = loans.id and type = 'lost'))`;
 
+const lost = sql<boolean>`(state = 'returned'
+  and exists (select from loan_events where loan_id = loans.id and kind = 'closed_lost'))`;
+
 const itemTaken = sql<boolean>`(state = 'requested'
   and exists (select from items where id = loans.item_id and lending is not null))`;
 
@@ -40,6 +43,7 @@ export const selectLoans = (db: Db) =>
       personIn('loans.borrowerId').as('borrower'),
       myRole.as('role'),
       isOverdue.as('overdue'),
+      lost.as('lost'),
       latestIncident.as('incident'),
       canCloseAsLost.as('canCloseAsLost'),
       itemTaken.as('itemTaken'),

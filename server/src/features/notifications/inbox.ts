@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { InferResult } from 'kysely';
 import { z } from 'zod';
 
-import type { Notification, Page, PageQuery } from '@folds/contract';
+import type { Api, InputOf, Notification, Page, PageQuery } from '@folds/contract';
 
 import type { Caller } from '../../platform/database/gateway';
 import type { Db } from '../../platform/database/kysely';
@@ -48,13 +48,19 @@ export async function listNotifications(
 export const unreadCount = sql<number>`(select count(*) from (
   select from notifications where user_id = (select me()) and read_at is null limit 100) unread)`;
 
-export async function markRead({ db, userId, now }: Caller, ids: string[] | undefined) {
+export async function markRead(
+  { db, userId, now }: Caller,
+  { ids, loanId }: InputOf<Api['readNotifications']>['body']
+) {
   await db
     .updateTable('notifications')
     .set({ readAt: now })
     .where('userId', '=', userId)
     .where('readAt', 'is', null)
     .$if(ids !== undefined, (query) => query.where(sql<boolean>`id = any (${ids})`))
+    .$if(loanId !== undefined, (query) =>
+      query.where(sql<boolean>`loan_id = ${loanId} and incident_id is null`)
+    )
     .execute();
   return db.selectNoFrom(unreadCount.as('unread')).executeTakeFirstOrThrow();
 }

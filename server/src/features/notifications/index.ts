@@ -15,7 +15,7 @@ import { getPrefs, putPrefs } from './prefs';
 export const notifications: Feature = {
   routes({ handle }) {
     handle(api.listNotifications, (caller, { query }) => listNotifications(caller, query));
-    handle(api.readNotifications, (caller, { body }) => markRead(caller, body.ids));
+    handle(api.readNotifications, (caller, { body }) => markRead(caller, body));
     handle(api.getNotificationPrefs, getPrefs);
     handle(api.putNotificationPrefs, (caller, { body }) => putPrefs(caller, body));
     handle(api.registerDevice, (caller, { body }) => registerDevice(caller, body));

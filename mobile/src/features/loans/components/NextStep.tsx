@@ -1,0 +1,71 @@
+import type { Loan } from '@folds/contract';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+
+import { useStepForm } from '../hooks/useStepForm';
+import { stepsOn, wordsFor, type Step } from '../steps';
+
+import { NoteField } from './NoteField';
+
+/** The following step appears under the same finger, so a double tap must not take it too. */
+const settleMs = 600;
+
+interface NextStepProps {
+  loan: Loan;
+  step: Step;
+  otherwise?: Step;
+  onPick: (step: Step) => void;
+}
+
+/** The one large button. A note is there for whoever wants one, and in nobody else's way. */
+export function NextStep({ loan, step, otherwise, onPick }: NextStepProps) {
+  const [noting, setNoting] = useState(false);
+  const { control, sending, send } = useStepForm(loan, step, () => setNoting(false));
+
+  const [settledStep, setSettledStep] = useState(step);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledStep(step), settleMs);
+    return () => clearTimeout(timer);
+  }, [step]);
+
+  const allowed = stepsOn(loan).includes(step);
+  const { label, icon } = wordsFor(step, loan);
+  return (
+    <View className="gap-2">
+      {loan.acceptBlocked && (
+        <Notice tone="warning" icon="time-outline" message={loan.acceptBlocked} />
+      )}
+      {noting && <NoteField loan={loan} control={control} autoFocus />}
+      <Button
+        label={label}
+        icon={icon}
+        size="large"
+        changes
+        disabled={!allowed || step !== settledStep}
+        loading={sending}
+        onPress={send}
+      />
+      {otherwise && (
+        <Button
+          label={wordsFor(otherwise, loan).label}
+          variant="secondary"
+          changes
+          onPress={() => onPick(otherwise)}
+        />
+      )}
+      {allowed && !noting && (
+        <Button
+          label="Add a note"
+          icon="create-outline"
+          variant="quiet"
+          size="small"
+          className="-mb-2"
+          onPress={() => setNoting(true)}
+        />
+      )}
+    </View>
+  );
+}

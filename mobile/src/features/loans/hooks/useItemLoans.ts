@@ -1,0 +1,8 @@
+import { api } from '@folds/contract';
+
+import { usePages } from '@/hooks/usePages';
+
+const rowsAtATime = 5;
+
+export const useItemLoans = (id: string) =>
+  usePages(api.listItemLoans, { params: { id }, query: { limit: rowsAtATime } });

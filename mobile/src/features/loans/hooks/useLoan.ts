@@ -1,0 +1,29 @@
+import { api, type Loan } from '@folds/contract';
+import { useEffect } from 'react';
+
+import { noteSeen } from '@/features/notifications/reading';
+import { cachedRow } from '@/hooks/usePages';
+import { useRead } from '@/hooks/useRead';
+import { useScreenFocused } from '@/hooks/useScreenFocused';
+
+/** At a handoff or a return the two stand face to face, and cannot wait for the next alert. */
+const doorstepIntervalMs = 3000;
+const atDoorstep = (loan?: Loan) => loan?.state === 'accepted' || loan?.state === 'returning';
+
+/** One loan. Until it arrives, a list's copy stands in, with no `events`. */
+export function useLoan(id: string) {
+  const { data, error, refetch } = useRead(
+    api.getLoan,
+    { params: { id } },
+    { refetchInterval: ({ state }) => atDoorstep(state.data) && doorstepIntervalMs }
+  );
+
+  const seenUpTo = useScreenFocused() && data?.updatedAt;
+  useEffect(() => {
+    if (seenUpTo) void noteSeen({ loanId: id });
+  }, [id, seenUpTo]);
+
+  const row = data ? undefined : cachedRow(api.listLoans, id);
+  const loan: Loan | undefined = data ?? (row && { ...row, events: [], canAskAgain: false });
+  return { data: loan, error, refetch };
+}
