@@ -34,6 +34,7 @@ const home = z.object({
     lentOut: z.int().describe('My items that are out.'),
     borrowed: z.int().describe("Others' items that I have."),
     waiting: z.int().describe('My loans, in either role, that are requested or accepted.'),
+    waitingToLend: z.int().describe('Those of them in which I am the owner.'),
     unread: z.int().describe('Unread notifications, counted up to 100.'),
   }),
 });

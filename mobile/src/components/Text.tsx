@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 const variants = {
+  code: 'font-heavy text-4xl tracking-wider',
   display: 'font-heavy text-2xl',
   title: 'font-heavy text-xl',
   heading: 'font-heavy text-lg',

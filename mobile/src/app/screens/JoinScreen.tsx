@@ -1,5 +1,22 @@
-import { Screen } from '@/components/Screen';
+import type { Fold } from '@folds/contract';
 
-export function JoinScreen() {
-  return <Screen title="Join a Fold" />;
+import { JoinFold } from '@/features/folds/components/JoinFold';
+import { useHasItems } from '@/features/folds/hooks/useHasItems';
+import { useMyFolds } from '@/features/folds/hooks/useMyFolds';
+import type { ScreenProps } from '@/services/routes';
+import { showToast } from '@/stores/toasts';
+
+export function JoinScreen({ navigation, route }: ScreenProps<'Join'>) {
+  const { data: myFolds } = useMyFolds();
+  const hasItems = useHasItems();
+
+  function enter({ id, name }: Fold) {
+    const isNew = !myFolds?.some((fold) => fold.id === id);
+    const message = isNew ? `Welcome to ${name}.` : `You’re already in ${name}.`;
+    showToast({ message, tone: 'success' });
+    navigation.replace('Fold', { id });
+    if (isNew && hasItems) navigation.navigate('ShareItems', { foldId: id });
+  }
+
+  return <JoinFold linkedCode={route.params?.code} onJoined={enter} />;
 }

@@ -13,7 +13,7 @@ test('a new account has nothing on Home', async () => {
   expect(await (await world.person()).call('getHome')).toEqual({
     folds: [],
     actionNeeded: [],
-    counts: { lentOut: 0, borrowed: 0, waiting: 0, unread: 0 },
+    counts: { lentOut: 0, borrowed: 0, waiting: 0, waitingToLend: 0, unread: 0 },
   });
 });
 
@@ -47,8 +47,12 @@ test('Home counts loans, unread alerts, members and items', async () => {
   await loanAt('requested', scene);
 
   const home = await scene.owner.call('getHome');
-  expect(home.counts).toEqual({ lentOut: 1, borrowed: 0, waiting: 1, unread: 4 });
+  expect(home.counts).toEqual({ lentOut: 1, borrowed: 0, waiting: 1, waitingToLend: 1, unread: 4 });
   expect(home.folds).toMatchObject([{ role: 'admin', memberCount: 2, itemCount: 1 }]);
   expect(home.actionNeeded).toMatchObject([{ itemName: 'Drill', person: { displayName: 'Ben' } }]);
-  expect((await scene.borrower.call('getHome')).counts).toMatchObject({ borrowed: 1, waiting: 1 });
+  expect((await scene.borrower.call('getHome')).counts).toMatchObject({
+    borrowed: 1,
+    waiting: 1,
+    waitingToLend: 0,
+  });
 });

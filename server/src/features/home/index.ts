@@ -18,6 +18,7 @@ const counts = sql<Home['counts']>`(
     'lentOut', count(*) filter (where ${isOut} and ${myRole} = 'owner'),
     'borrowed', count(*) filter (where ${isOut} and ${myRole} = 'borrower'),
     'waiting', count(*) filter (where not ${isOut}),
+    'waitingToLend', count(*) filter (where not ${isOut} and ${myRole} = 'owner'),
     'unread', ${unreadCount})
   from loans where is_open)`;
 

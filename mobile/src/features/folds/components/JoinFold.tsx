@@ -1,0 +1,44 @@
+import type { Fold } from '@folds/contract';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+
+import { useJoinForm } from '../hooks/useJoinForm';
+
+import { CodeInput } from './CodeInput';
+
+interface JoinFoldProps {
+  /** The code in the link that led here. */
+  linkedCode?: string;
+  onJoined: (fold: Fold) => void;
+}
+
+export function JoinFold({ linkedCode = '', onJoined }: JoinFoldProps) {
+  const { code, error, joining, edit, paste, join } = useJoinForm(linkedCode, onJoined);
+  return (
+    <Screen
+      title="Join a Fold"
+      footer={<Button label="Join Fold" changes loading={joining} onPress={join} />}>
+      <View className="gap-1">
+        <Text variant="heading" level={2}>
+          {linkedCode ? 'You’ve been invited' : 'Got an invite?'}
+        </Text>
+        <Text color="muted">
+          {linkedCode
+            ? 'The code from your link is filled in. Join if you know who sent it.'
+            : 'The Fold’s admin can send you a code.'}
+        </Text>
+      </View>
+      <CodeInput value={code} error={error} onChangeText={edit} onSubmitEditing={join} />
+      <Button label="Paste" icon="clipboard-outline" variant="secondary" onPress={paste} />
+      <Notice
+        tone="neutral"
+        icon="lock-closed-outline"
+        message="Members will see your name and photo. Your items stay private until you share them."
+      />
+    </Screen>
+  );
+}
