@@ -1,0 +1,64 @@
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { expect, type Page } from '@playwright/test';
+
+import { newLogin, type Login } from './accounts';
+import { makePhoto } from './photos';
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+/** The title of the screen in front. */
+export const title = (page: Page) => page.getByRole('heading', { level: 1 });
+
+export const toast = (page: Page) => page.locator('#toasts');
+
+export const openTab = (page: Page, name: 'Home' | 'Loans' | 'Items' | 'Settings') =>
+  page.getByRole('tab', { name }).click();
+
+async function completeServerPage(page: Page, action: string, { username, password }: Login) {
+  await button(page, action).click();
+  await page.getByLabel('Username').fill(username);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await button(page, action).click();
+  await expect(page).toHaveTitle(/^(?!Sign in|Create account).+ · Folds$/);
+}
+
+/** From the Sign in screen, through the server's page and back into the app. */
+export const signIn = (page: Page, login: Login) => completeServerPage(page, 'Sign in', login);
+
+/** From the Sign in screen as far as Profile setup. */
+export async function createAccount(page: Page): Promise<Login> {
+  const login = newLogin();
+  await completeServerPage(page, 'Create account', login);
+  await expect(title(page)).toHaveText('Set up your profile');
+  return login;
+}
+
+/** From the Sign in screen to the end of Profile setup. */
+export async function signUp(page: Page, name: string): Promise<Login> {
+  const login = await createAccount(page);
+  await page.getByLabel('Your name').fill(name);
+  await button(page, 'Continue').click();
+  await expect(button(page, 'Continue')).toBeHidden();
+  return login;
+}
+
+/** Taps "Choose photo" and picks a file, which is a generated JPEG unless one is given. */
+export async function choosePhoto(page: Page, buffer?: Buffer, name = 'photo.jpg') {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose photo').click();
+  await (await chooser).setFiles({ name, mimeType: '', buffer: buffer ?? (await makePhoto()) });
+  await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
+}
+
+/** Saves NAME-light.png and NAME-dark.png in FOLDS_SHOTS_DIR, for looking at a screen. */
+export async function screenshot(page: Page, name: string) {
+  const folder = process.env.FOLDS_SHOTS_DIR ?? path.join(tmpdir(), 'folds-shots');
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(300);
+    await page.screenshot({ path: path.join(folder, `${name}-${colorScheme}.png`) });
+  }
+}
