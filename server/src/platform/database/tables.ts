@@ -215,6 +215,29 @@ export interface Tables {
     memberLeft: Generated<boolean>;
     createdAt: GeneratedTimestamp;
   };
+  incidentPhotos: { incidentId: string; position: number; path: string };
+  incidentComments: {
+    id: Generated<string>;
+    seq: GeneratedAlways<number>;
+    incidentId: string;
+    authorId: Generated<string>;
+    body: string;
+    at: GeneratedTimestamp;
+  };
+
+  trips: {
+    id: Generated<string>;
+    userId: Generated<string>;
+    name: string;
+    startDate: CalendarDate;
+    endDate: CalendarDate;
+  };
+  tripItems: {
+    tripId: string;
+    loanId: string;
+    seq: GeneratedAlways<number>;
+    packed: Generated<boolean>;
+  };
 
   passOffers: {
     itemId: string;
