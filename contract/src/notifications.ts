@@ -46,7 +46,7 @@ export type Notification = z.infer<typeof notification>;
 const alert = notification.extend({
   silent: z
     .boolean()
-    .describe('Its toggle is off or it is already read: refresh, but do not ring.'),
+    .describe('Its toggle is off, or it is already read or acted on: refresh, but do not ring.'),
 });
 export type Alert = z.infer<typeof alert>;
 

@@ -126,7 +126,10 @@ declare
   end;
 begin
   new.ends_at := (new.until_date + 1)::timestamp at time zone zone;
-  new.remind_at := (reminder_day + time '09:00') at time zone zone;
+  -- A reminder that has fallen due waits for the job, which clears it.
+  if new.remind_at is null or new.remind_at > app_now() or new.state <> 'handed_off' then
+    new.remind_at := (reminder_day + time '09:00') at time zone zone;
+  end if;
   return new;
 end $$;
 create trigger schedule_loan before insert or update of state, until_date, reminded_on on loans

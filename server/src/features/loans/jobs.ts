@@ -33,25 +33,26 @@ export const expireRequests = inBatches(
 
 /**
  * What to say depends on the borrower's day now, not on the day that fell due, so downtime brings
- * no burst and no alert in the night. Writing `reminded_on` schedules the next one.
+ * no burst and nothing before 09:00. Writing `reminded_on` schedules the next one.
  */
 export const sendReminders = inBatches(
   'send reminders',
   sql`
     with due as (
-      select id, until_date, overdue_reminders,
+      select id, until_date, overdue_reminders, reminded_on,
         app_now() at time zone (select time_zone from users where id = borrower_id) as local
       from loans where remind_at <= app_now()
       order by remind_at limit ${BATCH} for no key update skip locked
     ), reminder as (
       select id, local::date as today, case
-        when local::time < '09:00' then null
+        when local::time < '09:00' or local::date <= reminded_on then null
         when local::date = until_date - 1 then 'loan_due_tomorrow'
         when local::date > until_date and overdue_reminders < 3 then 'loan_overdue'
       end as kind
       from due
     )
     update loans set
+      remind_at = null,
       reminded_on = case when kind is null then reminded_on else today end,
       overdue_reminders = overdue_reminders + (kind is not distinct from 'loan_overdue')::int
     from reminder where loans.id = reminder.id

@@ -59,6 +59,10 @@ async function queuedFor({ db }: Caller, id: string): Promise<string[]> {
   return found(device).queued;
 }
 
+/** "Please confirm it too" must not ring for someone who already has. */
+const overtaken = sql<boolean>`(incident_id is null and exists (select from loan_events step
+  where step.loan_id = notifications.loan_id and step.actor_id = (select me()) and step.at > notifications.at))`;
+
 /** Nearly every poll finds nothing, and then costs two index probes. */
 export async function pollAlerts(caller: Caller, deviceId: string): Promise<{ alerts: Alert[] }> {
   const queued = await queuedFor(caller, deviceId);
@@ -66,13 +70,14 @@ export async function pollAlerts(caller: Caller, deviceId: string): Promise<{ al
 
   const prefs = await getPrefs(caller);
   const rows = await selectNotifications(caller.db)
+    .select(overtaken.as('overtaken'))
     .where(sql<boolean>`id = any (${queued})`)
     .orderBy('seq')
     .limit(limits.maxPageSize)
     .execute();
-  const alerts = rows.map((row) => {
+  const alerts = rows.map(({ overtaken, ...row }) => {
     const [toggle] = wording[row.kind];
-    return { ...toNotification(row), silent: row.readAt !== null || !prefs[toggle] };
+    return { ...toNotification(row), silent: row.readAt !== null || overtaken || !prefs[toggle] };
   });
   return { alerts };
 }
