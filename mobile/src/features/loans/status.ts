@@ -8,11 +8,11 @@ interface Status {
 }
 
 const statuses: Record<LoanState, Status> = {
-  requested: { label: 'Requested', tone: 'warning' },
+  requested: { label: 'Requested', tone: 'brand' },
   accepted: { label: 'Accepted', tone: 'info' },
   declined: { label: 'Declined', tone: 'neutral' },
   cancelled: { label: 'Cancelled', tone: 'neutral' },
-  handed_off: { label: 'On loan', tone: 'brand' },
+  handed_off: { label: 'On loan', tone: 'warning' },
   returning: { label: 'On its way back', tone: 'info' },
   returned: { label: 'Returned', tone: 'success' },
 };

@@ -60,7 +60,9 @@ function awaited(loan: Loan): Line[] {
     text: `Waiting for ${loan.role === role ? 'you' : loan[role].displayName} to ${deed}`,
   });
   const lines: Partial<Record<LoanState, Line[]>> = {
-    requested: [waitingFor('owner', 'answer')],
+    requested: [
+      loan.acceptBlocked ? { text: 'Not possible for now' } : waitingFor('owner', 'answer'),
+    ],
     accepted: (['owner', 'borrower'] as const)
       .filter((role) => !loan[`${role}Confirmed`])
       .map((role) => waitingFor(role, 'confirm')),
@@ -89,8 +91,11 @@ export function timelineOf(loan: Loan): Stage[] {
   });
 }
 
-/** What the other party wrote with the latest step, which is usually about what to do now. */
+/** The last thing that the other party wrote since my own last step. */
 export function latestNote(loan: Loan): string | null {
-  const latest = loan.events.at(-1);
-  return latest?.actorId === partnerIn(loan).id ? (lineFor(latest, loan).note ?? null) : null;
+  let latest = null;
+  for (const event of loan.events) {
+    latest = event.actorId === partnerIn(loan).id ? (lineFor(event, loan).note ?? latest) : null;
+  }
+  return latest;
 }

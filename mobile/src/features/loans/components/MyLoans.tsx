@@ -1,7 +1,11 @@
 import type { LoanTab } from '@folds/contract';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
+import { Card } from '@/components/Card';
 import { PagedList } from '@/components/PagedList';
 import { Segmented } from '@/components/Segmented';
+import { SettingRow } from '@/components/SettingRow';
 
 import { useLoans } from '../hooks/useLoans';
 
@@ -14,6 +18,19 @@ const tabs = [
   { value: 'history', label: 'History' },
 ] as const;
 
+function TripsLink() {
+  const navigation = useNavigation();
+  return (
+    <Card padded={false}>
+      <SettingRow
+        icon="briefcase-outline"
+        title="Pack for a trip"
+        onPress={() => navigation.navigate('Trips')}
+      />
+    </Card>
+  );
+}
+
 interface MyLoansProps {
   tab?: LoanTab;
   onTab: (tab: LoanTab) => void;
@@ -22,14 +39,20 @@ interface MyLoansProps {
 export function MyLoans({ tab: picked, onTab }: MyLoansProps) {
   const lending = useLoans('lending');
   const borrowing = useLoans('borrowing');
+  const borrows = Boolean(borrowing.data?.length);
   // Someone who only borrows should not be met by an empty list.
-  const onlyBorrows = lending.data?.length === 0 && Boolean(borrowing.data?.length);
+  const onlyBorrows = borrows && lending.data?.length === 0;
   const tab = picked ?? (onlyBorrows ? 'borrowing' : 'lending');
 
   return (
     <PagedList
       query={useLoans(tab)}
-      header={<Segmented label="Loans" options={tabs} value={tab} onChange={onTab} />}
+      header={
+        <View className="gap-3">
+          <Segmented label="Loans" options={tabs} value={tab} onChange={onTab} />
+          {tab === 'borrowing' && borrows && <TripsLink />}
+        </View>
+      }
       renderRow={(loan) => <LoanRow loan={loan} />}
       empty={<NoLoans tab={tab} />}
     />
