@@ -1,0 +1,92 @@
+import { sql } from 'kysely';
+import { describe, expect, test, vi } from 'vitest';
+
+import { dayIn, loanAt, on, street } from '../../../test/scenes';
+import { onPostgres } from '../../../test/storage';
+import { startWorld } from '../../../test/world';
+
+const world = await startWorld();
+
+async function waiting() {
+  const { rows } = await sql`
+    select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`.execute(world.db);
+  return rows.length;
+}
+
+/** Holds the item until every call is waiting, in the order given, and answers their statuses. */
+async function race(item, ...calls) {
+  const running: Promise<{ status: number }>[] = [];
+  await world.server.context.system.transaction(async (db) => {
+    await db.selectFrom('items').select('id').where('id', '=', item.id).forNoKeyUpdate().execute();
+    for (const call of calls) {
+      running.push(call());
+      await vi.waitUntil(async () => (await waiting()) === running.length, { timeout: 20_000 });
+    }
+  });
+  return (await Promise.all(running)).map(({ status }) => status);
+}
+
+// The embedded database has one connection, so nothing in it can race.
+describe.runIf(onPostgres).each([
+  ['owner', 'borrower'],
+  ['borrower', 'owner'],
+] as const)('when the %s deletes their account', (going, staying) => {
+  async function handoff() {
+    const scene = await street(world);
+    const loan = await loanAt('accepted', scene);
+    await scene[going].call('confirmHandoff', on(loan));
+    return {
+      item: scene.item,
+      confirm: () => scene[staying].attempt('confirmHandoff', on(loan)),
+      remove: () => scene[going].attempt('deleteMe'),
+      state: async () => (await scene[staying].call('getLoan', on(loan))).state,
+    };
+  }
+
+  async function request() {
+    const { item, fold, ...scene } = await street(world);
+    const dates = { fromDate: dayIn(world, 0), untilDate: dayIn(world, 1) };
+    const body = { itemId: item.id, foldId: fold.id, ...dates, message: 'May I?' };
+    return {
+      item,
+      ask: () => scene.borrower.attempt('requestLoan', { body }),
+      remove: () => scene[going].attempt('deleteMe'),
+      loans: () => world.db.selectFrom('loans').selectAll().where('foldId', '=', fold.id).execute(),
+    };
+  }
+
+  test('a handoff just before stops the deletion', async () => {
+    const { item, confirm, remove, state } = await handoff();
+    expect(await race(item, confirm, remove)).toEqual([200, 409]);
+    expect(await state()).toBe('handed_off');
+  });
+
+  test('a handoff just after is refused', async () => {
+    const { item, confirm, remove, state } = await handoff();
+    expect(await race(item, remove, confirm)).toEqual([204, 409]);
+    expect(await state()).toBe('cancelled');
+  });
+
+  test('a request just before is cancelled and blanked', async () => {
+    const { item, ask, remove, loans } = await request();
+    expect(await race(item, ask, remove)).toEqual([201, 204]);
+    const blanked = going === 'owner' ? { itemName: 'Removed item' } : { message: null };
+    expect(await loans()).toMatchObject([{ state: 'cancelled', ...blanked }]);
+  });
+
+  test.runIf(going === 'owner')('a request just after finds no item', async () => {
+    const { item, ask, remove, loans } = await request();
+    expect(await race(item, remove, ask)).toEqual([204, 404]);
+    expect(await loans()).toEqual([]);
+  });
+});
+
+test.runIf(onPostgres)(
+  'two devices that delete one account at once both end signed out',
+  async () => {
+    const { owner } = await street(world);
+    const answers = await Promise.all([owner.attempt('deleteMe'), owner.attempt('deleteMe')]);
+    expect(answers.map(({ status }) => status).sort()).toEqual([204, 401]);
+  }
+);
