@@ -5,3 +5,8 @@ declare module '*.png' {
   const asset: number;
   export default asset;
 }
+
+declare module '*.md' {
+  const text: string;
+  export default text;
+}

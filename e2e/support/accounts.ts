@@ -22,7 +22,7 @@ export async function newSession(origin: string, { username, password }: Login, 
   const typed = { username, password, ...(create && { screen: 'create' as const }) };
   const tokens = await signInOnPages(overHttp(origin), typed);
   return {
-    id: randomUUID(),
+    id: tokens.session_id,
     accessToken: tokens.access_token,
     refreshToken: tokens.refresh_token,
     expiresAt: Date.now() + tokens.expires_in * 1000,

@@ -4,12 +4,14 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { KitProvider } from '@/components/KitProvider';
+import { CrashBoundary } from '@/features/diagnostics/components/CrashBoundary';
+import { useDiagnostics } from '@/features/diagnostics/hooks/useDiagnostics';
 import { queryClient } from '@/services/cache';
 import { navigationRef } from '@/services/routes';
 import { useAppFonts } from '@/theme/useAppFonts';
 
 import { Navigation } from './Navigation';
-import { start } from './start';
+import { returnHome, start } from './start';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -25,6 +27,7 @@ function useStarted(): boolean {
 
 export function App() {
   const ready = [useAppFonts(), useStarted()].every(Boolean);
+  useDiagnostics(ready);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
@@ -34,9 +37,11 @@ export function App() {
     <QueryClientProvider client={queryClient}>
       {/* Sheets are drawn outside the navigator, and `useNavigation` must work there too. */}
       <NavigationContainerRefContext value={navigationRef as never}>
-        <KitProvider>
-          <Navigation />
-        </KitProvider>
+        <CrashBoundary onReset={returnHome}>
+          <KitProvider>
+            <Navigation />
+          </KitProvider>
+        </CrashBoundary>
       </NavigationContainerRefContext>
     </QueryClientProvider>
   );

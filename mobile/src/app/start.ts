@@ -1,5 +1,6 @@
 import { getActionFromState } from '@react-navigation/native';
 
+import { announcePasswordChange, notePasswordChange } from '@/features/account/changePassword';
 import { finishSignIn, isReturnLink } from '@/features/auth/signInFlow';
 import { launchLink, onLink, showPath } from '@/services/links';
 import { keepReadsFresh } from '@/services/refetching';
@@ -39,12 +40,22 @@ async function openLink(url: string): Promise<void> {
   else await keepDestination(path);
 }
 
+/** Makes the next navigator open on Home, wherever a link was leading. */
+export function returnHome(): void {
+  void dropDestination();
+  showPath(homePath);
+}
+
 /** Does all that must come before the first screen. It returns the way to stop hearing links. */
 export async function start(): Promise<() => void> {
   keepReadsFresh();
   await Promise.all([restoreSession(), restoreDestination()]);
   const url = await launchLink();
-  if (url) await openLink(url);
+  if (url) {
+    await notePasswordChange(url);
+    await openLink(url);
+  }
+  await announcePasswordChange();
   showPath(useDestination.getState().path ?? homePath);
   return onLink((link) => void openLink(link));
 }

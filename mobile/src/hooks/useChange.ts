@@ -16,6 +16,8 @@ interface ChangeOptions<E extends Endpoint, Values extends FieldValues> {
   form?: Form<Values>;
   /** Picks out the errors that the screen shows itself, which then get no toast. */
   handles?: (error: ApiError) => boolean;
+  /** Sends each change only once the last is answered, so that the latest always wins. */
+  inTurn?: boolean;
 }
 
 /**
@@ -24,10 +26,11 @@ interface ChangeOptions<E extends Endpoint, Values extends FieldValues> {
  */
 export function useChange<E extends Endpoint, Values extends FieldValues = FieldValues>(
   endpoint: E,
-  { updates, form, handles }: ChangeOptions<E, Values> = {}
+  { updates, form, handles, inTurn }: ChangeOptions<E, Values> = {}
 ): UseMutationResult<ResponseOf<E>, ApiError, RequestOf<E>> {
   return useMutation({
     mutationFn: (request: RequestOf<E>) => sendChange(endpoint, request),
+    scope: inTurn ? { id: endpoint.path } : undefined,
 
     onSuccess(answer, request) {
       const written = updates && write(updates, answer, request as AnyRequest);

@@ -13,6 +13,15 @@ export type Arguments<Request, Options> = keyof Request extends never
   ? [request?: Request, options?: Options]
   : [request: Request, options?: Options];
 
+type AnswerListener = (endpoint: Endpoint, elapsedMs: number) => void;
+const answerListeners = new Set<AnswerListener>();
+
+/** Hears how long each successful call took. */
+export function onAnswer(listener: AnswerListener): () => void {
+  answerListeners.add(listener);
+  return () => answerListeners.delete(listener);
+}
+
 async function sendSigned<Answer>(request: AxiosRequestConfig): Promise<Answer> {
   const session = currentSession();
   if (!session) throw failure('signed_out');
@@ -40,8 +49,9 @@ export async function call<E extends Endpoint>(
   ...[request, options]: Arguments<RequestOf<E>, AxiosRequestConfig>
 ): Promise<ResponseOf<E>> {
   const { params, query, body } = (request ?? {}) as AnyRequest;
+  const began = performance.now();
   try {
-    return await sendSigned({
+    const answer = await sendSigned<ResponseOf<E>>({
       method: endpoint.method,
       url: pathOf(endpoint, params),
       params: query,
@@ -50,6 +60,8 @@ export async function call<E extends Endpoint>(
       // Without a body, axios would still name a form as the content type.
       headers: { ...(body === undefined && { 'Content-Type': false }), ...options?.headers },
     });
+    answerListeners.forEach((listener) => listener(endpoint, performance.now() - began));
+    return answer;
   } catch (error) {
     throw toApiError(error);
   }

@@ -1,5 +1,4 @@
 import { signIn, tokens } from '@folds/contract';
-import { randomUUID } from 'expo-crypto';
 
 import { currentSession, useSession, type Session } from '@/stores/session';
 
@@ -22,19 +21,19 @@ export const bearer = ({ accessToken }: Session) => ({ Authorization: `Bearer ${
 
 export const hasExpired = ({ expiresAt }: Session): boolean => Date.now() > expiresAt - 30_000;
 
-async function requestTokens(id: string, grant: Record<string, string>): Promise<Session> {
+async function requestTokens(grant: Record<string, string>): Promise<Session> {
   const form = new URLSearchParams({ client_id: signIn.clientId, ...grant });
   const answer = tokens.parse((await http.post(signIn.sessionPath, form.toString())).data);
   return {
-    id,
+    id: answer.session_id,
     accessToken: answer.access_token,
     refreshToken: answer.refresh_token,
     expiresAt: Date.now() + answer.expires_in * 1000,
   };
 }
 
-const rotate = ({ id, refreshToken }: Session) =>
-  requestTokens(id, { grant_type: 'refresh_token', refresh_token: refreshToken });
+const rotate = ({ refreshToken }: Session) =>
+  requestTokens({ grant_type: 'refresh_token', refresh_token: refreshToken });
 
 /** Makes `session` the current one. If the sign-in differs, nothing of the last one is left. */
 async function adopt(session: Session | null): Promise<void> {
@@ -59,7 +58,7 @@ export async function restoreSession(): Promise<void> {
 stored.watch(() => void stored.read().then(adopt));
 
 export async function beginSession(grant: Record<string, string>): Promise<void> {
-  const session = await requestTokens(randomUUID(), { grant_type: 'authorization_code', ...grant });
+  const session = await requestTokens({ grant_type: 'authorization_code', ...grant });
   await stored.write(session);
   await adopt(session);
 }

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 export interface Session {
-  /** Names one sign-in, and stays the same while its tokens rotate. */
+  /** The server's name for one sign-in, which stays the same while its tokens rotate. */
   id: string;
   accessToken: string;
   refreshToken: string;

@@ -1,5 +1,1 @@
-import { Screen } from '@/components/Screen';
-
-export function DeleteAccountScreen() {
-  return <Screen title="Delete account" />;
-}
+export { DeleteAccount as DeleteAccountScreen } from '@/features/account/components/DeleteAccount';

@@ -1,5 +1,8 @@
-import { Screen } from '@/components/Screen';
+import { EditProfile } from '@/features/account/components/EditProfile';
+import { useMe } from '@/hooks/useMe';
+import type { ScreenProps } from '@/services/routes';
 
-export function EditProfileScreen() {
-  return <Screen title="Edit profile" />;
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
+  const { data: me } = useMe();
+  return me ? <EditProfile me={me} onSaved={() => navigation.goBack()} /> : null;
 }

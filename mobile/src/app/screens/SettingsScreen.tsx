@@ -1,11 +1,7 @@
-import { Button } from '@/components/Button';
-import { Screen } from '@/components/Screen';
-import { signOut } from '@/services/session';
+import { Settings } from '@/features/account/components/Settings';
+import { useMe } from '@/hooks/useMe';
 
 export function SettingsScreen() {
-  return (
-    <Screen title="Settings">
-      <Button label="Sign out" variant="secondary" onPress={signOut} />
-    </Screen>
-  );
+  const { data: me } = useMe();
+  return me ? <Settings me={me} /> : null;
 }
