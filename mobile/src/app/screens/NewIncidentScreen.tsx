@@ -1,5 +1,11 @@
-import { Screen } from '@/components/Screen';
+import { IncidentForm } from '@/features/incidents/components/IncidentForm';
+import type { ScreenProps } from '@/services/routes';
 
-export function NewIncidentScreen() {
-  return <Screen title="Open an incident" />;
+export function NewIncidentScreen({ route, navigation }: ScreenProps<'NewIncident'>) {
+  return (
+    <IncidentForm
+      loanId={route.params.loanId}
+      onOpened={({ id }) => navigation.replace('Incident', { id })}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { api } from '@folds/contract';
+import { api, type ItemCard } from '@folds/contract';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -27,10 +27,12 @@ interface FoldItemsProps {
   /** Shown when nothing at all is shared in the Fold. */
   empty: ReactElement;
   onRefresh?: () => Promise<unknown>;
+  /** Takes the place of opening the item. */
+  onPick?: (item: ItemCard) => void;
 }
 
 /** A Fold's grid, with its search and filter. Put it in a `<Screen scroll={false}>`. */
-export function FoldItems({ foldId, header, empty, onRefresh }: FoldItemsProps) {
+export function FoldItems({ foldId, header, empty, onRefresh, onPick }: FoldItemsProps) {
   const myId = useMe().data?.id;
   const search = useSearch();
   const [filter, setFilter] = useState<(typeof filters)[number]['value']>('all');
@@ -67,7 +69,7 @@ export function FoldItems({ foldId, header, empty, onRefresh }: FoldItemsProps) 
     <PagedList
       query={items}
       columns={2}
-      renderRow={(item) => <ItemTile item={item} mine={item.ownerId === myId} />}
+      renderRow={(item) => <ItemTile item={item} mine={item.ownerId === myId} onPick={onPick} />}
       header={
         <View className="gap-3">
           {header}

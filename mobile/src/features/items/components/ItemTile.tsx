@@ -14,10 +14,11 @@ import { AvailabilityPill } from './AvailabilityPill';
 interface ItemTileProps {
   item: ItemCard;
   mine: boolean;
+  onPick?: (item: ItemCard) => void;
 }
 
 /** Memoised, so that typing a search does not redraw every photo. */
-export const ItemTile = memo(function ItemTile({ item, mine }: ItemTileProps) {
+export const ItemTile = memo(function ItemTile({ item, mine, onPick }: ItemTileProps) {
   const navigation = useNavigation();
   const due = dueBack(item);
   const spoken = [item.name, availabilityLooks[item.availability].label, due, mine && 'Yours'];
@@ -27,7 +28,7 @@ export const ItemTile = memo(function ItemTile({ item, mine }: ItemTileProps) {
       padded={false}
       className="grow"
       aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Item', { id: item.id })}>
+      onPress={() => (onPick ? onPick(item) : navigation.navigate('Item', { id: item.id }))}>
       <View>
         <Photo path={item.photoPath} size="thumb" className="aspect-square w-full" />
         <View className="absolute bottom-2 left-2 right-2">

@@ -1,0 +1,5 @@
+import { api } from '@folds/contract';
+
+import { useRead } from '@/hooks/useRead';
+
+export const useTrip = (id: string) => useRead(api.getTrip, { params: { id } });
