@@ -65,7 +65,8 @@ function accepted({ loan, isOwner, them, item }: View): Standing {
 function lent({ loan, them, item, when }: View): Standing {
   const due = when(loan.untilDate);
   if (!loan.overdue) {
-    return { sentence: `${them} has ${item}, due back ${due}.`, hint: 'Nothing to do for now.' };
+    const hint = loan.incident?.state === 'open' ? undefined : 'Nothing to do for now.';
+    return { sentence: `${them} has ${item}, due back ${due}.`, hint };
   }
   const sentence = `${them} still has ${item}, which was due back ${due}.`;
   return loan.actions.includes('ask-back')

@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
+import { asMember } from '../../../test/as-member';
 import { fetchPhoto, uploadPhoto } from '../../../test/photos';
 import { admit, alertKinds, loanAt, on, street } from '../../../test/scenes';
 import { startWorld } from '../../../test/world';
@@ -222,4 +224,28 @@ test('an incident whose other party has left is read-only', async () => {
   });
   for (const step of [say, propose, accept]) expect((await step(owner, incident)).status).toBe(409);
   expect(await needed(owner)).toEqual([]);
+});
+
+test('the database itself lets no party speak for the other', async () => {
+  const { owner, borrower, incident } = await damaged();
+  const asOwner = (statement) => asMember(world, owner, statement);
+  const update = (changes) =>
+    asOwner(sql`update incidents set ${changes} where id = ${incident.id}`);
+
+  await expect(update(sql`borrower_accepted = true`)).rejects.toThrow('only for yourself');
+  await expect(update(sql`owner_accepted = true, state = 'closed'`)).rejects.toThrow(
+    'row-level security'
+  );
+  await expect(update(sql`proposed_by = ${borrower.id}`)).rejects.toThrow('permission denied');
+  await expect(
+    asOwner(sql`insert into incident_comments (incident_id, author_id, body)
+      values (${incident.id}, ${borrower.id}, 'My fault.')`)
+  ).rejects.toThrow('permission denied');
+
+  await accept(borrower, incident);
+  await update(sql`proposal = 'compensate', owner_accepted = true`);
+  expect(await owner.call('getIncident', on(incident))).toMatchObject({
+    state: 'open',
+    borrowerAccepted: false,
+  });
 });

@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
+import { asMember } from '../../../test/as-member';
 import { fetchPhoto } from '../../../test/photos';
 import { admit, alertKinds, foldOf, itemIn, loanAt, on, street } from '../../../test/scenes';
 import { startWorld } from '../../../test/world';
@@ -219,4 +221,22 @@ test('a confirmation racing the offer’s withdrawal leaves exactly one owner', 
       passAlong: null,
     });
   }
+});
+
+test('the database itself moves an item only to the claimant that it was handed to', async () => {
+  const { owner, ben, cy, fold, item } = await claimed();
+  const receive = (person, foldIds = [fold.id]) =>
+    asMember(world, person, sql`select receive_item(${item.id}, ${foldIds})`);
+
+  const promote = sql`update pass_claims set chosen = true, handed_over = true returning 1`;
+  expect(await asMember(world, ben, promote)).toEqual([]);
+  await expect(asMember(world, owner, sql`update items set owner_id = ${ben.id}`)).rejects.toThrow(
+    'permission denied'
+  );
+
+  await choose(owner, item, ben);
+  await expect(receive(ben)).rejects.toThrow('not been handed over');
+  await confirm(owner, item);
+  await expect(receive(cy)).rejects.toThrow('not been handed over');
+  await expect(receive(ben, [])).rejects.toThrow('at least one');
 });

@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
+import { asMember } from '../../../test/as-member';
 import { dayIn, itemIn, loanAt, on, street } from '../../../test/scenes';
 import { startWorld } from '../../../test/world';
 import { DAY } from '../../platform/clock';
@@ -124,4 +126,22 @@ test('a loan that is declined while it is being added never stays on the trip', 
     expect([200, 409]).toContain(added.status);
   }
   expect(await checklist(scene.borrower, trip)).toEqual([]);
+});
+
+test('the database itself admits only a trip owner’s own borrowings', async () => {
+  const scene = await street(world);
+  const { owner, borrower } = scene;
+  const loan = await loanAt('requested', scene);
+  const [owners, borrowers] = [await plan(owner), await plan(borrower)];
+  const insert = (person, trip) =>
+    asMember(
+      world,
+      person,
+      sql`insert into trip_items (trip_id, loan_id) values (${trip.id}, ${loan.id})`
+    );
+
+  await expect(insert(owner, owners)).rejects.toThrow('row-level security');
+  await expect(insert(borrower, owners)).rejects.toThrow('row-level security');
+  await owner.call('declineLoan', on(loan));
+  await expect(insert(borrower, borrowers)).rejects.toThrow('row-level security');
 });

@@ -2,7 +2,6 @@ import type { Incident } from '@folds/contract';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { Photo } from '@/components/Photo';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { SettingRow } from '@/components/SettingRow';
@@ -10,6 +9,8 @@ import { Text } from '@/components/Text';
 import { formatDateTime } from '@/services/dates';
 
 import { nameOf } from '../wording';
+
+import { IncidentPhotos } from './IncidentPhotos';
 
 export function IncidentReport({ incident }: { incident: Incident }) {
   const navigation = useNavigation();
@@ -22,16 +23,7 @@ export function IncidentReport({ incident }: { incident: Incident }) {
             {nameOf(incident, openedBy)} reported it {type} · {formatDateTime(createdAt)}
           </Text>
           <Text selectable>{description}</Text>
-          {photoPaths.map((path, index) => (
-            <Photo
-              key={path}
-              path={path}
-              size="full"
-              fit="contain"
-              label={`Photo ${index + 1}`}
-              className="aspect-[4/3] w-full rounded-control"
-            />
-          ))}
+          {photoPaths.length > 0 && <IncidentPhotos paths={photoPaths} />}
         </View>
         <SettingRow
           icon="swap-horizontal-outline"

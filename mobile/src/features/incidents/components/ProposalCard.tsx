@@ -45,7 +45,7 @@ export function ProposalCard({ incident }: { incident: Incident }) {
             return incident[`${role}Accepted`] ? (
               <Pill key={role} label={`${who} accepted`} tone="success" icon="checkmark" />
             ) : (
-              <Pill key={role} label={`${who}: not accepted`} icon="time-outline" />
+              <Pill key={role} label={`${who}: not yet`} icon="time-outline" />
             );
           })}
         </View>

@@ -31,7 +31,7 @@ export function Checklist({ trip }: { trip: Trip }) {
       <EmptyState
         icon="bag-handle-outline"
         title={packingOf(trip)}
-        message={`Add something that you’re borrowing, or ask for it for ${dates}.`}>
+        message={`Add what you’re borrowing for ${dates}, or ask for something new.`}>
         {addItem}
       </EmptyState>
     );
