@@ -26,7 +26,7 @@ const zones = [
   { target: 'contract', from: ['mobile', 'server'] },
   { target: 'mobile/src', from: 'server' },
   { target: 'server', from: 'mobile' },
-  ...oneWay('server/src', ['platform', 'features', 'cli']),
+  ...oneWay('server/src', ['platform', 'features', 'backup', 'cli']),
   ...oneWay('server/src/features', features),
   ...oneWay('mobile/src', [
     'theme',

@@ -71,6 +71,13 @@ create table discarded_media (
 create index on discarded_media (remove_at);
 alter table discarded_media enable row level security;
 
+-- No file is removed while a hold is live, so a backup finds every photo that its rows name.
+create unlogged table sweep_holds (
+  id uuid primary key,
+  expires_at timestamptz not null
+);
+alter table sweep_holds enable row level security;
+
 -- Tries to delete each photo that is due, and lets the foreign keys object, so those must neither
 -- cascade nor be deferred. One that is being attached is locked, and so is passed over.
 create function discard_unused_photos(batch int) returns int language plpgsql as $$

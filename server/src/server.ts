@@ -1,5 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 
+import { dailyBackup } from './backup/daily';
 import { features } from './features';
 import { serveSignIn } from './features/auth';
 import { sweepPhotos } from './features/media/sweep';
@@ -39,7 +40,7 @@ export async function createServer(config: Config, clock: Clock = systemClock) {
   const router = createRouter(app, gateway, await serveSignIn(app, context));
   for (const feature of features) await feature.routes(router, services);
 
-  const jobs = [...housekeeping, ...features.flatMap((feature) => feature.jobs ?? [])];
+  const jobs = [...housekeeping, dailyBackup, ...features.flatMap((feature) => feature.jobs ?? [])];
   return { app, jobs, context };
 }
 

@@ -4,6 +4,9 @@ import { readConfig } from '../platform/config';
 import { HostError } from '../platform/errors';
 import { version } from '../platform/package';
 
+import type { Words } from './host-commands';
+import { printable } from './terminal';
+
 const program = new Command('folds')
   .description('Lend things inside small private groups.')
   .version(version)
@@ -18,6 +21,7 @@ Settings, from the environment:
   FOLDS_PUBLIC_URL   The HTTPS address at which people reach this server
   FOLDS_TRUST_PROXY  The addresses whose X-Forwarded-For is believed
   FOLDS_SIGNUP       "open", or "invite" to ask new accounts for an invite code
+  FOLDS_RATE_LIMIT   Requests a minute from one address (30000)
   FOLDS_S3_*         An S3-compatible store for photos, in place of the data folder:
                      ENDPOINT, BUCKET, ACCESS_KEY_ID, SECRET_ACCESS_KEY and REGION`
   );
@@ -32,10 +36,40 @@ program
     await serve(config);
   });
 
+program
+  .command('backup <file>')
+  .description('save the data and the photos in one archive')
+  .action(async (file: string) => {
+    const config = readConfig(process.env);
+    await (await import('./host')).backUpTo(config, file);
+  });
+
+program
+  .command('restore <file>')
+  .description('fill an empty data folder or database from an archive')
+  .action(async (file: string) => {
+    const config = readConfig(process.env);
+    await (await import('./host')).restoreFrom(config, file);
+  });
+
+for (const [usage, description] of [
+  ['reset-password <username>', 'print a one-time link for choosing a new password'],
+  ['show <username>', 'print the ids of a person’s Folds and active loans'],
+  ['close-loan <id>', 'end a loan whose owner has vanished'],
+  ['set-admin <fold-id> <username>', 'make a member the admin of a Fold'],
+  ['diagnostics', 'list the crash and timing reports, newest first'],
+] as const) {
+  const command = program.command(usage).description(description);
+  command.action(async () => {
+    const config = readConfig(process.env);
+    await (await import('./host')).print(config, [command.name(), ...command.args] as Words);
+  });
+}
+
 try {
   await program.parseAsync();
 } catch (error) {
   if (!(error instanceof HostError)) throw error;
-  console.error(error.message);
+  console.error(printable(error.message));
   process.exit(1);
 }

@@ -1,27 +1,20 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import net from 'node:net';
 import { text } from 'node:stream/consumers';
 
-import { afterAll, expect, inject, onTestFinished, test, vi } from 'vitest';
+import { afterAll, expect, inject, onTestFinished, test } from 'vitest';
 
-import { makeStorage } from '../../test/storage';
+import { runFolds, startFolds } from '../../test/command';
+import { makeStorage, onPostgres } from '../../test/storage';
+import { readConfig } from '../platform/config';
+import { openPool } from '../platform/database/pool';
 import { packagePath } from '../platform/package';
 
 const storage = await makeStorage(inject('template'));
 afterAll(storage.remove);
 
-function serve(settings = {}) {
-  const args = ['--import', 'tsx', packagePath('server/src/cli/main.ts'), 'serve'];
-  const env = { ...storage.settings, PORT: '0', ...settings };
-  const child = spawn(process.execPath, args, { env });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  return child;
-}
-
 async function refusal(settings) {
-  const child = serve(settings);
-  const [message, [code]] = await Promise.all([text(child.stderr), once(child, 'exit')]);
+  const { message, code } = await runFolds({ ...storage.settings, ...settings }, 'serve');
   expect(code).toBe(1);
   expect(message.trim().split('\n')).toHaveLength(1);
   return message;
@@ -36,14 +29,10 @@ async function heldPort() {
 }
 
 test('it says where it is, and finishes a request under way before it stops', async () => {
-  const child = serve();
-  let output = '';
-  child.stdout.on('data', (chunk) => (output += chunk));
-  const ready = /Folds is ready at http:\/\/127\.0\.0\.1:(\d+)\/app/;
-  const [, port] = await vi.waitUntil(() => ready.exec(output), { timeout: 90_000 });
+  const { child, origin, output } = await startFolds(storage.settings);
   expect(output).toContain(storage.settings.FOLDS_DATA_DIR);
 
-  const socket = net.connect(Number(port), '127.0.0.1');
+  const socket = net.connect(Number(new URL(origin).port), '127.0.0.1');
   socket.write(
     'POST /auth/session HTTP/1.1\r\nhost: folds\r\nexpect: 100-continue\r\n' +
       'content-type: application/x-www-form-urlencoded\r\ncontent-length: 3\r\n\r\n'
@@ -85,4 +74,17 @@ test('a photo store that does not answer is named', async () => {
     FOLDS_S3_SECRET_ACCESS_KEY: 'secret',
   });
   expect(message).toContain('cannot write to the bucket "photos"');
+});
+
+test.skipIf(onPostgres)('a data folder that another server has open is named', async () => {
+  onTestFinished((await openPool(readConfig(storage.settings))).close);
+  expect(await refusal({})).toContain(`already using ${storage.settings.FOLDS_DATA_DIR}`);
+});
+
+test('data from a newer release is named', async () => {
+  const { settings, remove } = await makeStorage(inject('template'));
+  onTestFinished(remove);
+  const { pool, close } = await openPool(readConfig(settings));
+  await pool.query(`insert into schema_migrations values ('999_future', '2999')`).finally(close);
+  expect(await refusal(settings)).toContain('written by a newer release');
 });

@@ -6,6 +6,8 @@ import { startJobs } from '../platform/scheduler';
 import { createServer } from '../server';
 
 import { explainListening, explainOpening } from './explain';
+import { runCommand } from './host-commands';
+import { answerHost } from './host-socket';
 
 /** How long requests under way get to finish once the server has been told to stop. */
 const GRACE_MS = 8_000;
@@ -29,9 +31,15 @@ export async function serve(config: Config) {
     await app.close();
     throw explainListening(error, config);
   });
+  const { port } = app.server.address() as AddressInfo;
+  const stopAnswering = await answerHost(config.dataDir, (words) =>
+    runCommand({ ...context, config: { ...config, port } }, words)
+  ).catch(async (error: unknown) => {
+    await app.close();
+    throw explainOpening(error, config);
+  });
   const stopJobs = startJobs(jobs, context, app.log);
 
-  const { port } = app.server.address() as AddressInfo;
   console.log(`Data folder: ${config.dataDir}`);
   console.log(`Folds is ready at ${localUrl(config.host, port)}/app`);
   if (config.publicUrl) console.log(`People reach it at ${config.publicUrl}/app`);
@@ -39,6 +47,6 @@ export async function serve(config: Config) {
   await stopped;
   setInterval(() => app.server.closeIdleConnections(), 100).unref();
   setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
-  await stopJobs();
+  await Promise.all([stopJobs(), stopAnswering()]);
   await app.close();
 }

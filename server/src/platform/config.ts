@@ -29,6 +29,8 @@ const proxies = z
 
 const portMessage = 'must be a number from 0 to 65535';
 
+const rateMessage = 'must be a number of requests a minute, 1 or more';
+
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce
@@ -45,6 +47,11 @@ const settings = z.object({
   FOLDS_PUBLIC_URL: publicUrl.optional(),
   FOLDS_TRUST_PROXY: proxies.optional(),
   FOLDS_SIGNUP: z.enum(['open', 'invite'], 'must be "open" or "invite"').default('open'),
+  FOLDS_RATE_LIMIT: z.coerce
+    .number(rateMessage)
+    .int(rateMessage)
+    .min(1, rateMessage)
+    .default(30_000),
 });
 
 const s3Setting = z.string('must be set along with the other FOLDS_S3 settings');
@@ -97,6 +104,8 @@ export function readConfig(environment: NodeJS.ProcessEnv) {
     publicUrl: data.FOLDS_PUBLIC_URL,
     trustProxy: data.FOLDS_TRUST_PROXY,
     signup: data.FOLDS_SIGNUP,
+    /** Requests a minute from one address, which a whole street may share. */
+    rateLimit: data.FOLDS_RATE_LIMIT,
     /** Unset, photos are kept in the data folder. */
     s3: readS3(environment),
   };

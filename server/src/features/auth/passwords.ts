@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 
 import { DAY, later } from '../../platform/clock';
-import { conflict, HostError } from '../../platform/errors';
+import { conflict } from '../../platform/errors';
 import type { JobContext } from '../../platform/scheduler';
 
 import type { Proof } from './accounts';
-import { usernameKey } from './fields';
+import { findUser } from './lookup';
 import { hashOf, newSecret } from './secrets';
 
 export const RESET_PATH = '/auth/reset';
@@ -44,11 +44,7 @@ export async function createResetLink(
   { system: { db }, clock, config }: Pick<JobContext, 'system' | 'clock' | 'config'>,
   username: string
 ): Promise<string> {
-  const { userId } = await db
-    .selectFrom('credentials')
-    .select('userId')
-    .where('username', '=', usernameKey(username))
-    .executeTakeFirstOrThrow(() => new HostError(`No account has the username "${username}".`));
+  const { userId } = await findUser(db, username);
 
   const token = newSecret();
   const reset = { tokenHash: hashOf(token), expiresAt: later(clock.now(), RESET_LIFE) };

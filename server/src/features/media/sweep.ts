@@ -25,10 +25,12 @@ const discardUnused = ({ system }: JobContext) =>
  */
 async function removeFiles({ system: { db }, files, clock }: JobContext) {
   const now = clock.now();
+  const holds = db.selectFrom('sweepHolds').select('id').where('expiresAt', '>', now.toISOString());
   const due = db
     .selectFrom('discardedMedia')
     .select('path')
     .where('removeAt', '<=', now.toISOString())
+    .where(({ not, exists }) => not(exists(holds)))
     .orderBy('removeAt')
     .limit(BATCH)
     .forUpdate()

@@ -79,6 +79,7 @@ export interface Tables {
     checkAt: GeneratedTimestamp | null;
   };
   discardedMedia: { path: string; discardedAt: GeneratedTimestamp; removeAt: GeneratedTimestamp };
+  sweepHolds: { id: string; expiresAt: Timestamp };
 
   notifications: {
     id: Generated<string>;

@@ -11,7 +11,7 @@ function unlessMissing(error: unknown): undefined {
 }
 
 /** A new name in a folder survives a power cut only once the folder itself is flushed. */
-async function syncFolder(folder: string) {
+export async function syncFolder(folder: string) {
   // Windows cannot sync a folder, and does not need to.
   if (process.platform === 'win32') return;
   const handle = await fs.open(folder, 'r');

@@ -3,11 +3,13 @@ import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 
+import { MINUTE } from '../clock';
 import type { Config } from '../config';
 import { notFound } from '../errors';
 import { version } from '../package';
 
 import { handleError } from './error-handler';
+import { limitRate } from './rate-limit';
 
 /** The HTTP server with all that its routes share, and no routes of Folds' own yet. */
 export async function createApp(config: Config) {
@@ -16,6 +18,10 @@ export async function createApp(config: Config) {
     logger: { level: 'warn' },
     trustProxy: config.trustProxy ?? false,
     bodyLimit: 256 * 1024,
+    // A whole request, with time for a photo over a poor link. Its headers get Node's one minute.
+    requestTimeout: 5 * MINUTE,
+    // Drops a connection on which nothing moves, such as one whose client has stopped reading.
+    connectionTimeout: 2 * MINUTE,
     frameworkErrors: handleError,
   });
 
@@ -52,6 +58,8 @@ export async function createApp(config: Config) {
       },
     },
   });
+
+  await limitRate(app, config.rateLimit);
 
   await app.register(swagger, {
     openapi: {
