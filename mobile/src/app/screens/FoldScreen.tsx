@@ -35,7 +35,7 @@ export function FoldScreen({ navigation, route }: ScreenProps<'Fold'>) {
     <Screen
       title={fold?.name ?? 'Fold'}
       scroll={false}
-      add={tab === 'items' ? { label: 'Add an item', onPress: addItem } : undefined}
+      add={tab === 'items' ? { label: 'Add an item', changes: true, onPress: addItem } : undefined}
       actions={
         <IconButton
           icon="settings-outline"

@@ -124,6 +124,7 @@ export interface Tables {
     joinedAt: GeneratedTimestamp;
     seq: GeneratedAlways<number>;
   };
+  foldNamers: { userId: string; foldId: string };
   invites: {
     code: string;
     foldId: string;
