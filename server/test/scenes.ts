@@ -8,6 +8,19 @@ import type { TestPerson, World } from './world';
 /** A request's `params`, from any record. */
 export const on = ({ id }: { id: string }) => ({ params: { id } });
 
+export const onMember = (fold: { id: string }, person: { id: string }) => ({
+  params: { id: fold.id, userId: person.id },
+});
+
+export const crowd = (world: World, size: number) =>
+  Promise.all(Array.from({ length: size }, (_, n) => world.person(`Person ${n + 1}`)));
+
+/** A Fold's members as "Ada admin", longest-standing first. */
+export async function rolesIn(viewer: TestPerson, fold: { id: string }) {
+  const { data } = await viewer.call('listMembers', on(fold));
+  return data.map(({ displayName, role }) => `${displayName} ${role}`);
+}
+
 /** The UTC date that is `days` from the world's today. */
 export const dayIn = (world: World, days: number) =>
   new Date(world.clock.now().getTime() + days * DAY).toISOString().slice(0, 10);

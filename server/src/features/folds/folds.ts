@@ -50,8 +50,11 @@ export async function lockAsAdmin(caller: Caller, id: string) {
 /** Keeps the caller in their Folds, so that what they share or ask for is not left behind by a removal. */
 export const holdMyFolds = ({ db }: Caller) => sql`select hold_my_folds()`.execute(db);
 
-/** The Fold that the caller has just entered, unless it is one too many. */
-export async function enteredFold(caller: Caller, id: string): Promise<Fold> {
+/** Runs `enter`, which makes the caller a member and names the Fold, unless it is one too many. */
+export async function enterFold(caller: Caller, enter: () => Promise<string>): Promise<Fold> {
+  // One at a time for each person, or entries made at once would not count each other.
+  await sql`select from users where id = me() for no key update`.execute(caller.db);
+  const id = await enter();
   const { count } = await caller.db
     .selectNoFrom(sql<number>`cardinality(my_folds())`.as('count'))
     .executeTakeFirstOrThrow();
@@ -62,15 +65,16 @@ export async function enteredFold(caller: Caller, id: string): Promise<Fold> {
   return getFold(caller, id);
 }
 
-export async function createFold(caller: Caller, fields: FoldFields) {
-  // Made here because the row stays hidden, even from `returning`, until its founder is a member.
-  const id = randomUUID();
-  await caller.db
-    .insertInto('folds')
-    .values({ id, ...fields })
-    .execute();
-  return enteredFold(caller, id);
-}
+export const createFold = (caller: Caller, fields: FoldFields) =>
+  enterFold(caller, async () => {
+    // Made here because the row stays hidden, even from `returning`, until its founder is a member.
+    const id = randomUUID();
+    await caller.db
+      .insertInto('folds')
+      .values({ id, ...fields })
+      .execute();
+    return id;
+  });
 
 export async function updateFold(caller: Caller, id: string, changes: Partial<FoldFields>) {
   await lockAsAdmin(caller, id);

@@ -1,3 +1,5 @@
+import { normalizeIP } from '@fastify/rate-limit';
+
 import { api } from '@folds/contract';
 
 import { sliceToPage } from '../../platform/database/paging';
@@ -41,7 +43,10 @@ export const folds: Feature = {
     handleInSteps(api.joinFold, ({ request, change }, { body }) =>
       throttle(
         // A whole street may share one address, so its allowance is the larger.
-        { [`join:user:${request.signedIn.userId}`]: 10, [`join:address:${request.ip}`]: 100 },
+        {
+          [`join:user:${request.signedIn.userId}`]: 10,
+          [`join:address:${normalizeIP(request.ip)}`]: 100,
+        },
         () => change((caller) => joinFold(caller, body.code)),
         isBadCode
       )

@@ -8,7 +8,7 @@ import type { Invite } from '@folds/contract';
 import { HOUR, later } from '../../platform/clock';
 import type { Caller } from '../../platform/database/gateway';
 
-import { enteredFold, lockAsAdmin, requireAdmin } from './folds';
+import { enterFold, lockAsAdmin, requireAdmin } from './folds';
 
 const randomCode = () =>
   Array.from({ length: limits.inviteCodeLength }, () =>
@@ -46,9 +46,10 @@ export async function createInvite(caller: Caller, foldId: string): Promise<Invi
     .executeTakeFirstOrThrow();
 }
 
-export async function joinFold(caller: Caller, code: string) {
-  const { id } = await caller.db
-    .selectNoFrom(sql<string>`join_fold(${code})`.as('id'))
-    .executeTakeFirstOrThrow();
-  return enteredFold(caller, id);
-}
+export const joinFold = (caller: Caller, code: string) =>
+  enterFold(caller, async () => {
+    const { id } = await caller.db
+      .selectNoFrom(sql<string>`join_fold(${code})`.as('id'))
+      .executeTakeFirstOrThrow();
+    return id;
+  });
