@@ -40,6 +40,22 @@ describe.skipIf(onPostgres)('the embedded database', async () => {
     expect(after.vacuums).toBe(before.vacuums + 1);
   });
 
+  test('recovers by itself after a full disk has stopped it dead', async () => {
+    const ada = await world.person('Ada');
+    const write = vi.spyOn(fs, 'writeSync').mockImplementation(() => {
+      throw Object.assign(new Error('No space'), { code: 'ENOSPC' });
+    });
+    const refused = await ada
+      .attempt('updateMe', { body: { displayName: 'Lost' } })
+      .finally(() => write.mockRestore());
+    expect(refused).toMatchObject({ status: 507, body: { code: 'storage_full' } });
+
+    expect(await ada.call('getMe')).toMatchObject({ displayName: 'Ada' });
+    await ada.call('updateMe', { body: { displayName: 'Kept' } });
+    await world.restart();
+    expect(await ada.call('getMe')).toMatchObject({ displayName: 'Kept' });
+  });
+
   test('explains a folder from another PostgreSQL version, and lets go of its lock', async () => {
     const { settings, remove } = await makeStorage();
     onTestFinished(remove);

@@ -74,7 +74,8 @@ export function createGateway(pool: pg.Pool, clock: Clock) {
         await client.query('commit');
         return result;
       } catch (error) {
-        await client.query('rollback');
+        // It fails only if the connection is lost, which rolls back too, and `error` says why.
+        await client.query('rollback').catch(() => {});
         throw error;
       }
     });
