@@ -2,6 +2,7 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 import { palettes } from './src/theme/tokens';
@@ -75,4 +76,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-notifications adds Apple's push entitlement, which alerts raised on the device do not need.
+export default withEntitlementsPlist(config, (mod) => {
+  delete mod.modResults['aps-environment'];
+  return mod;
+});
