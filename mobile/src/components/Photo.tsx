@@ -16,9 +16,11 @@ interface PhotoProps {
   /** What screen readers call it. Without one they skip it. */
   label?: string;
   fit?: 'cover' | 'contain';
+  /** Shows the thumbnail, which a list has usually fetched already, until the full size arrives. */
+  thumbFirst?: boolean;
 }
 
-export function Photo({ path, size, className, label, fit = 'cover' }: PhotoProps) {
+export function Photo({ path, size, className, label, fit = 'cover', thumbFirst }: PhotoProps) {
   const isStored = path?.startsWith('/media/');
   const stored = usePhotoSource(path && isStored ? path : undefined, size);
   const source = path && !isStored ? { uri: path } : stored.source;
@@ -30,6 +32,7 @@ export function Photo({ path, size, className, label, fit = 'cover' }: PhotoProp
         : { 'aria-hidden': true })}
       className={clsx('items-center justify-center overflow-hidden bg-neutral-tint', className)}>
       <Icon name="image-outline" size={size === 'full' ? 40 : 20} color="edge" />
+      {thumbFirst && <Photo path={path} size="thumb" fit={fit} className="absolute inset-0" />}
       {source && (
         <Image
           source={source}

@@ -1,5 +1,28 @@
+import { EmptyState } from '@/components/EmptyState';
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { ItemForm } from '@/features/items/components/ItemForm';
+import { useItem } from '@/features/items/hooks/useItem';
+import type { ScreenProps } from '@/services/routes';
 
-export function EditItemScreen() {
-  return <Screen title="Edit item" />;
+const title = 'Edit item';
+
+export function EditItemScreen({ route }: ScreenProps<'EditItem'>) {
+  const item = useItem(route.params.id);
+  if (item.data?.actions.includes('edit')) return <ItemForm title={title} item={item.data} />;
+
+  return (
+    <Screen title={title}>
+      <QueryView query={item}>
+        {({ name, owner }) => (
+          <EmptyState
+            icon="lock-closed-outline"
+            tone="neutral"
+            title="Not yours to edit"
+            message={`Only ${owner.displayName} can change ${name}.`}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

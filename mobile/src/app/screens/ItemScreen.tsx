@@ -1,5 +1,52 @@
+import { Button } from '@/components/Button';
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { whoHasIt } from '@/features/items/availability';
+import { ItemAudience } from '@/features/items/components/ItemAudience';
+import { ItemFacts } from '@/features/items/components/ItemFacts';
+import { ItemHero } from '@/features/items/components/ItemHero';
+import { ShelvingRows } from '@/features/items/components/ShelvingRows';
+import { cachedCard, useItem } from '@/features/items/hooks/useItem';
+import { useShelving } from '@/features/items/hooks/useShelving';
+import { AskToBorrow } from '@/features/loans/components/AskToBorrow';
+import { ItemLoans } from '@/features/loans/components/ItemLoans';
+import { useMe } from '@/hooks/useMe';
+import type { ScreenProps } from '@/services/routes';
 
-export function ItemScreen() {
-  return <Screen title="Item" />;
+export function ItemScreen({ route, navigation }: ScreenProps<'Item'>) {
+  const { id } = route.params;
+  const myId = useMe().data?.id;
+  const query = useItem(id);
+  const shelving = useShelving(() => navigation.goBack());
+  const item = query.data;
+  const card = query.error?.gone ? undefined : (item ?? cachedCard(id));
+  const mine = card !== undefined && card.ownerId === myId;
+
+  const canBorrow = item && (item.actions.includes('ask') || item.openLoans.length > 0);
+  const footer = mine ? (
+    <Button
+      label="Edit"
+      icon="create-outline"
+      size="large"
+      onPress={() => navigation.navigate('EditItem', { id })}
+    />
+  ) : (
+    canBorrow && <AskToBorrow item={item} />
+  );
+
+  return (
+    <Screen title={mine ? 'Your item' : 'Item'} onRefresh={query.refetch} footer={footer}>
+      {card && <ItemHero item={card} holder={item && whoHasIt(item, myId)} />}
+      <QueryView query={query}>
+        {(loaded) => (
+          <>
+            <ItemFacts item={loaded} mine={mine} />
+            {mine && <ItemAudience item={loaded} />}
+          </>
+        )}
+      </QueryView>
+      {mine && <ItemLoans itemId={id} />}
+      {mine && item && <ShelvingRows item={item} shelving={shelving} />}
+    </Screen>
+  );
 }

@@ -1,5 +1,6 @@
-import { Screen } from '@/components/Screen';
+import { ItemForm } from '@/features/items/components/ItemForm';
+import type { ScreenProps } from '@/services/routes';
 
-export function NewItemScreen() {
-  return <Screen title="Add an item" />;
+export function NewItemScreen({ route }: ScreenProps<'NewItem'>) {
+  return <ItemForm title="Add an item" foldId={route.params?.foldId} />;
 }

@@ -1,4 +1,4 @@
-import type { Availability, ItemCard } from '@folds/contract';
+import type { Availability, Item, ItemCard } from '@folds/contract';
 
 import { formatDate, today } from '@/services/dates';
 import type { Tone } from '@/theme/tokens';
@@ -16,4 +16,13 @@ export function dueBack({ dueDate }: Pick<ItemCard, 'dueDate'>): string | undefi
   if (!dueDate) return undefined;
   if (dueDate === today()) return 'Due back today';
   return `${dueDate < today() ? 'Was due' : 'Due back'} ${formatDate(dueDate)}`;
+}
+
+/** Who has the item or is promised it. Only the two parties to the loan are ever told. */
+export function whoHasIt({ openLoans }: Item, myId?: string): string | undefined {
+  const loan = openLoans.find(({ state }) => state !== 'requested');
+  if (!loan) return undefined;
+  const name = loan.borrower.id === myId ? 'you' : loan.borrower.displayName;
+  if (loan.state === 'accepted') return `Promised to ${name}`;
+  return loan.state === 'returning' ? `On its way back from ${name}` : `With ${name}`;
 }

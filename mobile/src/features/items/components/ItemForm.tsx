@@ -1,0 +1,61 @@
+import type { Item } from '@folds/contract';
+
+import { Button } from '@/components/Button';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useMyFolds } from '@/features/folds/hooks/useMyFolds';
+import { listed } from '@/services/words';
+
+import { useItemForm } from '../hooks/useItemForm';
+
+import { ItemFields } from './ItemFields';
+import { NeedsFold } from './NeedsFold';
+
+interface ItemFormProps {
+  title: string;
+  /** The item to edit. Without one, the form lists a new item. */
+  item?: Item;
+  /** The Fold that the person came from. It is listed first, but never ticked for them. */
+  foldId?: string;
+}
+
+const fieldNames = { photoPath: 'photo', name: 'name', foldIds: 'Folds', careNote: 'care note' };
+
+export function ItemForm({ title, item, foldId }: ItemFormProps) {
+  const myFolds = useMyFolds();
+  const origin = myFolds.data?.find(({ id }) => id === foldId);
+  const others = myFolds.data?.filter((fold) => fold !== origin) ?? [];
+  const folds = origin ? [origin, ...others] : others;
+  const draft = useItemForm(folds, item);
+
+  // The form is longer than a phone's screen, so a field at fault may be out of sight.
+  const atFault = Object.entries(fieldNames)
+    .filter(([field]) => field in draft.form.formState.errors)
+    .map(([, name]) => name);
+
+  const footer = (
+    <>
+      {atFault.length > 0 && (
+        <Text variant="detail" color="danger" className="text-center">
+          Check the {listed(atFault)}.
+        </Text>
+      )}
+      <Button label="Save" changes loading={draft.saving} onPress={draft.save} />
+    </>
+  );
+
+  return (
+    <Screen title={title} footer={folds.length > 0 && footer}>
+      <QueryView query={myFolds}>
+        {() =>
+          folds.length === 0 ? (
+            <NeedsFold />
+          ) : (
+            <ItemFields draft={draft} folds={folds} item={item} suggestFor={origin?.kind} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { api, itemInput, type Fold, type Item } from '@folds/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { usePhotoUpload } from '@/features/media/hooks/usePhotoUpload';
+import { photoDraft } from '@/features/media/picking';
+import { useChange } from '@/hooks/useChange';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { confirm } from '@/stores/dialogs';
+import { showToast } from '@/stores/toasts';
+
+import { whatEnds } from '../audience';
+
+const itemForm = itemInput.extend({ photoPath: photoDraft });
+type Values = z.output<typeof itemForm>;
+
+const valuesOf = (item?: Item) => ({
+  photoPath: item?.photoPath ?? '',
+  name: item?.name ?? '',
+  careNote: item?.careNote ?? '',
+  foldIds: item?.foldIds ?? [],
+});
+
+async function acceptsWhatEnds(item: Item, foldIds: string[]): Promise<boolean> {
+  const points = whatEnds(item, foldIds);
+  if (points.length === 0) return true;
+  return confirm({
+    title: 'Change who sees it?',
+    message: `Some people will no longer see ${item.name}.`,
+    points,
+    confirmLabel: 'Save anyway',
+    cancelLabel: 'Keep editing',
+  });
+}
+
+/** Edits `item`, or without one lists a new item. Saving leaves the screen. */
+export function useItemForm(folds: Fold[], item?: Item) {
+  const navigation = useNavigation();
+  const form = useForm({
+    resolver: zodResolver(itemForm),
+    // A fresher item fills the fields that have not been touched.
+    values: valuesOf(item),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { dirtyFields, isDirty } = form.formState;
+  const leave = useLeaveGuard(isDirty);
+  const photos = usePhotoUpload();
+  const create = useChange(api.createItem, { updates: api.getItem, form });
+  const update = useChange(api.updateItem, { updates: api.getItem, form });
+
+  function onSuccess({ name }: Item) {
+    showToast({ message: item ? 'Changes saved.' : `${name} is listed.`, tone: 'success' });
+    leave(() => navigation.goBack());
+  }
+
+  function send(values: Values) {
+    if (!item) return create.mutate({ body: values }, { onSuccess });
+    // Only what was changed here, so that an edit made on another device is not undone.
+    const changed = Object.entries(values).filter(([name]) => name in dirtyFields);
+    update.mutate({ params: { id: item.id }, body: Object.fromEntries(changed) }, { onSuccess });
+  }
+
+  const save = form.handleSubmit(async (values) => {
+    // A Fold that was left while the form was open has no checkbox to untick.
+    const stillMine = (id: string) =>
+      folds.some((fold) => fold.id === id) || item?.foldIds.includes(id);
+    const foldIds = values.foldIds.filter(stillMine);
+    if (!item || (await acceptsWhatEnds(item, foldIds)))
+      photos.submit({ ...values, foldIds }, send);
+  });
+
+  return {
+    form,
+    progress: photos.progress,
+    saving: photos.isPending || create.isPending || update.isPending,
+    save: () => save(),
+  };
+}
+
+export type ItemDraft = ReturnType<typeof useItemForm>;
