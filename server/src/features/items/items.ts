@@ -41,21 +41,28 @@ export async function createItem(
   return getItem(caller, id);
 }
 
-export async function updateItem(caller: Caller, id: string, changes: Partial<ItemFields>) {
-  const { name, photoPath, careNote, foldIds } = changes;
+export async function updateItem(
+  caller: Caller,
+  id: string,
+  { foldIds, ...details }: Partial<ItemFields>
+) {
   if (foldIds) await requireMyFolds(caller, foldIds);
   await lockItemFor(caller, id, 'edit');
-  await caller.db
-    .updateTable('items')
-    .set({
-      name,
-      searchName: name && searchable(name),
-      photoPath,
-      careNote: careNote === '' ? null : careNote,
-      updatedAt: caller.now,
-    })
-    .where('id', '=', id)
-    .execute();
+  // A change of audience alone leaves `updatedAt` as it is, or members could tell that one was made.
+  if (Object.keys(details).length > 0) {
+    const { name, photoPath, careNote } = details;
+    await caller.db
+      .updateTable('items')
+      .set({
+        name,
+        searchName: name && searchable(name),
+        photoPath,
+        careNote: careNote === '' ? null : careNote,
+        updatedAt: caller.now,
+      })
+      .where('id', '=', id)
+      .execute();
+  }
   if (foldIds) await setAudience(caller, id, foldIds);
   return getItem(caller, id);
 }

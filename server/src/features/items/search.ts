@@ -17,6 +17,9 @@ const plainSpelling: Record<string, string> = {
   '”': '"',
 };
 
+/** Accents, then the Arabic hamza marks and stretching that Unicode does not class with them. */
+const accents = /(?=\p{Mark})\p{Diacritic}|[\u0653-\u0655]|\u0670|\u0640/gu;
+
 /** Text without case or accents, in any script. Vowel signs that are letters in their own right stay. */
 export const searchable = (text: string): string =>
   text
@@ -25,7 +28,9 @@ export const searchable = (text: string): string =>
     .toLowerCase()
     .toUpperCase()
     .toLowerCase()
-    .replace(/(?=\p{Mark})\p{Diacritic}|\p{Default_Ignorable_Code_Point}/gu, '')
+    .replace(accents, '')
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .replace(/\p{Dash_Punctuation}/gu, '-')
     .replace(/\P{ASCII}/gu, (letter) => plainSpelling[letter] ?? letter)
     .normalize('NFC');
 

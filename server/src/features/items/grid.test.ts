@@ -1,0 +1,96 @@
+import { describe, expect, test } from 'vitest';
+
+import { foldOf, itemIn, loanAt, on, street } from '../../../test/scenes';
+import { startWorld } from '../../../test/world';
+
+const world = await startWorld();
+
+const namesIn = async (person, fold, query = {}) =>
+  (await person.call('listFoldItems', { ...on(fold), query })).data.map(({ name }) => name);
+
+describe('search', async () => {
+  const finds = {
+    Échelle: ['echelle', 'ÉCHELLE', 'e\u0301chel', '  chelle '],
+    Дрель: ['дрель', 'ДРЕЛЬ'],
+    Ёлка: ['елка'],
+    Σκάλας: ['σκαλας', 'ΣΚΑΛΑΣ', 'σκαλασ'],
+    Straßenbesen: ['strassen', 'STRAẞEN'],
+    'Işık İpi': ['isik ipi', 'IŞIK'],
+    'Łopata i øks': ['lopata oks'],
+    'Đèn pin': ['den pin'],
+    أَرِيكَة: ['أريكة', 'اريكة'],
+    סֻלָּם: ['סלם'],
+    電動ドリル: ['ドリル', 'ﾄﾞﾘﾙ'],
+    사다리: ['다리'],
+    सीढ़ी: ['सीढी'],
+    'Kid’s go–kart': ["kid's", 'go-kart', 'kart kid'],
+    '100% wool': ['%'],
+    'a_b\\c': ['_', '\\'],
+    '🏕️ kit': ['🏕'],
+  };
+  const { owner, borrower, fold } = await street(world);
+  for (const name of Object.keys(finds)) await itemIn(owner, [fold], name);
+
+  test.each(Object.entries(finds))('finds %s, and nothing else', async (name, searches) => {
+    for (const q of searches) expect(await namesIn(borrower, fold, { q }), q).toEqual([name]);
+  });
+
+  test('a blank search is no search, and an overlong one is refused', async () => {
+    expect(await namesIn(borrower, fold, { q: '  ' })).toEqual(await namesIn(borrower, fold));
+    await expect(namesIn(borrower, fold, { q: 'x'.repeat(61) })).rejects.toThrow('at most 60');
+  });
+
+  test('it stays inside one Fold', async () => {
+    const family = await foldOf(owner, [borrower]);
+    expect(await namesIn(borrower, family, { q: 'drill' })).toEqual([]);
+    expect((await borrower.call('listMyItems', { query: { q: 'drill' } })).data).toEqual([]);
+  });
+});
+
+test('"available now" leaves out what is reserved or out, but not what is only asked for', async () => {
+  const scene = await street(world);
+  for (const state of ['requested', 'accepted', 'handed_off', 'returning', 'returned'] as const) {
+    await loanAt(state, { ...scene, item: await itemIn(scene.owner, [scene.fold], state) });
+  }
+  const available = (q = '') => namesIn(scene.borrower, scene.fold, { available: 'true', q });
+  expect(await available()).toEqual(['returned', 'requested', 'Drill']);
+  expect(await available('return')).toEqual(['returned']);
+});
+
+describe('paging', () => {
+  async function walk(read, betweenPages = async () => {}) {
+    const ids: string[] = [];
+    for (
+      let page = await read({ limit: 2 });
+      ;
+      page = await read({ limit: 2, cursor: page.next })
+    ) {
+      ids.push(...page.data.map(({ id }) => id));
+      if (!page.next) return ids;
+      await betweenPages();
+    }
+  }
+
+  test('each item comes once, though all were shared in one instant and more keep arriving', async () => {
+    const { owner, borrower, fold, item } = await street(world);
+    const itemIds = [item.id];
+    while (itemIds.length < 6) itemIds.unshift((await itemIn(owner, [fold])).id);
+    expect(await walk((query) => owner.call('listMyItems', { query }))).toEqual(itemIds);
+
+    const family = await foldOf(owner, [borrower]);
+    await owner.call('shareItems', { ...on(family), body: { itemIds } });
+    const seen = await walk(
+      (query) => borrower.call('listFoldItems', { ...on(family), query }),
+      async () => void (await itemIn(owner, [family]))
+    );
+    expect(seen.toSorted()).toEqual(itemIds.toSorted());
+  });
+
+  test('a bad limit or cursor is refused by name', async () => {
+    const { borrower, fold } = await street(world);
+    for (const query of [{ limit: 0 }, { limit: 101 }, { cursor: 'nonsense' }]) {
+      const { status, body } = await borrower.attempt('listFoldItems', { ...on(fold), query });
+      expect([status, Object.keys(body.fields)]).toEqual([400, Object.keys(query)]);
+    }
+  });
+});
