@@ -1,4 +1,5 @@
 import { getActionFromState } from '@react-navigation/native';
+import { z } from 'zod';
 
 import { announcePasswordChange, notePasswordChange } from '@/features/account/changePassword';
 import { finishSignIn, isReturnLink } from '@/features/auth/signInFlow';
@@ -16,6 +17,9 @@ import {
   useDestination,
 } from './destination';
 import { homePath, linking, pathIn, stateAt } from './linking';
+
+// Once a schema is warm, zod would try to compile it with `eval`, which the web app's policy forbids.
+z.config({ jitless: true });
 
 onSignOut(() => {
   hideToast();

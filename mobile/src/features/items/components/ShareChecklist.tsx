@@ -66,7 +66,7 @@ export function ShareChecklist({ foldId, onDone, onAdd }: ShareChecklistProps) {
                   What should {name} see?
                 </Text>
                 <Text color="muted">
-                  It has {countOf(memberCount, 'person', 'people')}. They see only what you tick.
+                  It has {countOf(memberCount, 'member')}, and sees only what you tick.
                 </Text>
               </View>
             }
