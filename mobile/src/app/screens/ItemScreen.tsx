@@ -10,6 +10,8 @@ import { cachedCard, useItem } from '@/features/items/hooks/useItem';
 import { useShelving } from '@/features/items/hooks/useShelving';
 import { AskToBorrow } from '@/features/loans/components/AskToBorrow';
 import { ItemLoans } from '@/features/loans/components/ItemLoans';
+import { PassAlongCard } from '@/features/pass-along/components/PassAlongCard';
+import { PassAlongRow } from '@/features/pass-along/components/PassAlongRow';
 import { useMe } from '@/hooks/useMe';
 import type { ScreenProps } from '@/services/routes';
 
@@ -40,12 +42,14 @@ export function ItemScreen({ route, navigation }: ScreenProps<'Item'>) {
       <QueryView query={query}>
         {(loaded) => (
           <>
+            <PassAlongCard item={loaded} />
             <ItemFacts item={loaded} mine={mine} />
             {mine && <ItemAudience item={loaded} />}
           </>
         )}
       </QueryView>
       {mine && <ItemLoans itemId={id} />}
+      {mine && item && <PassAlongRow item={item} />}
       {mine && item && <ShelvingRows item={item} shelving={shelving} />}
     </Screen>
   );
