@@ -9,7 +9,8 @@ export function watchConnection(): void {
   NetInfo.configure({
     reachabilityUrl: `${serverUrl()}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.ok,
+    // A Wi-Fi portal answers 200 too, so the body counts.
+    reachabilityTest: async (response) => /"status":"ok"/.test(await response.text()),
     reachabilityShouldRun: () => serverUrl() !== '',
     reachabilityShortTimeout: 3000,
     reachabilityRequestTimeout: 10_000,

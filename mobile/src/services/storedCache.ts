@@ -28,6 +28,8 @@ function serialize({ clientState, ...client }: PersistedClient): string {
         error: null,
         fetchFailureReason: null,
         fetchMeta: null,
+        // The stored copy can trail the last change, so it is never trusted as fresh.
+        isInvalidated: true,
       },
     }))
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
