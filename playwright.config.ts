@@ -1,13 +1,6 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
-const names = ['chromium', 'chromium-browser', 'google-chrome'];
-const onPath = (process.env.PATH ?? '')
-  .split(path.delimiter)
-  .flatMap((folder) => names.map((name) => path.join(folder, name)))
-  .find(existsSync);
+import { systemBrowser } from './scripts/lib/browser.js';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -17,8 +10,8 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {
-    // With neither, Playwright uses the Chromium that it installed itself.
-    launchOptions: { executablePath: process.env.FOLDS_CHROMIUM ?? onPath },
+    // If the machine has none, Playwright uses the Chromium that it installed itself.
+    launchOptions: { executablePath: systemBrowser() },
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'UTC',

@@ -92,7 +92,6 @@ test('Sign in says when the server cannot be reached, and works once it can', as
 }) => {
   const page = await newVisitor();
   await button(page, 'Sign in').waitFor();
-  await page.waitForLoadState('networkidle');
   await server.stop();
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toContainText('Can’t reach the server.');
@@ -139,7 +138,7 @@ test('a photo that fails to upload is tried four times, and the form keeps its i
   const sideways = sharp(await makePhoto()).withMetadata({ orientation: 6 });
   await choosePhoto(page, await sideways.toBuffer());
   const preview = page.locator('img[src^="blob:"]');
-  await expect(preview).toHaveJSProperty('naturalHeight', 800);
+  await expect.poll(() => preview.evaluate((img) => img.naturalHeight)).toBe(800);
 
   let attempts = 0;
   await page.route('/media', (route) => (attempts++, route.abort()));

@@ -1,0 +1,1 @@
+// Jest's stand-in for the stylesheet, which only Metro can compile.
