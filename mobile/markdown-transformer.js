@@ -7,8 +7,6 @@ const asModule = (text) => `module.exports = ${JSON.stringify(text)};`;
 
 module.exports = {
   ...expo,
-  // Metro calls this for every source file, and Jest calls `process` for Markdown alone.
   transform: (file) =>
     expo.transform(file.filename.endsWith('.md') ? { ...file, src: asModule(file.src) } : file),
-  process: (text) => ({ code: asModule(text) }),
 };
