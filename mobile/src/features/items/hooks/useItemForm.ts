@@ -6,6 +6,7 @@ import type { z } from 'zod';
 
 import { usePhotoUpload } from '@/features/media/hooks/usePhotoUpload';
 import { photoDraft } from '@/features/media/picking';
+import { tray } from '@/features/notifications/tray';
 import { useChange } from '@/hooks/useChange';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { confirm } from '@/stores/dialogs';
@@ -53,6 +54,8 @@ export function useItemForm(folds: Fold[], item?: Item) {
   function onSuccess({ name }: Item) {
     showToast({ message: item ? 'Changes saved.' : `${name} is listed.`, tone: 'success' });
     leave(() => navigation.goBack());
+    // A listed item can be asked for, so the reason for notifications is plain.
+    if (!item) void tray.offer();
   }
 
   function send(values: Values) {

@@ -26,8 +26,8 @@ interface LoanDetailProps {
 
 export function LoanDetail({ loan, warning, more }: LoanDetailProps) {
   // The step stays while its sheet slides away.
-  const [sheet, setSheet] = useState<{ step: Step; open: boolean }>();
-  const pick = (step: Step) => setSheet({ step, open: true });
+  const [sheet, setSheet] = useState<{ step: Step; note?: string; open: boolean }>();
+  const pick = (step: Step, note?: string) => setSheet({ step, note, open: true });
 
   const standing = standingOf(loan, today());
   const { next, otherwise } = standing;

@@ -17,13 +17,14 @@ interface NextStepProps {
   loan: Loan;
   step: Step;
   otherwise?: Step;
-  onPick: (step: Step) => void;
+  /** A note that was already typed goes along with the other answer. */
+  onPick: (step: Step, note: string) => void;
 }
 
 /** The one large button. A note is there for whoever wants one, and in nobody else's way. */
 export function NextStep({ loan, step, otherwise, onPick }: NextStepProps) {
   const [noting, setNoting] = useState(false);
-  const { control, sending, send } = useStepForm(loan, step, () => setNoting(false));
+  const { control, typedNote, sending, send } = useStepForm(loan, step, () => setNoting(false));
 
   const [settledStep, setSettledStep] = useState(step);
   useEffect(() => {
@@ -53,7 +54,7 @@ export function NextStep({ loan, step, otherwise, onPick }: NextStepProps) {
           label={wordsFor(otherwise, loan).label}
           variant="secondary"
           changes
-          onPress={() => onPick(otherwise)}
+          onPress={() => onPick(otherwise, typedNote())}
         />
       )}
       {allowed && !noting && (

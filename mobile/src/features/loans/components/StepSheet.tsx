@@ -14,11 +14,23 @@ import { NoteField } from './NoteField';
 interface StepProps {
   loan: Loan;
   step: Step;
+  note?: string;
   onClose: () => void;
 }
 
-function StepForm({ loan, step, onClose, onDirty }: StepProps & { onDirty(dirty: boolean): void }) {
-  const { control, earliestExtension, hasNote, sending, send } = useStepForm(loan, step, onClose);
+function StepForm({
+  loan,
+  step,
+  note,
+  onClose,
+  onDirty,
+}: StepProps & { onDirty(dirty: boolean): void }) {
+  const { control, earliestExtension, hasNote, sending, send } = useStepForm(
+    loan,
+    step,
+    onClose,
+    note
+  );
   useEffect(() => onDirty(hasNote), [onDirty, hasNote]);
   const { label, effect, submit = label, destructive } = wordsFor(step, loan);
   return (

@@ -5,6 +5,7 @@ import { noteSeen } from '@/features/notifications/reading';
 import { cachedRow } from '@/hooks/usePages';
 import { useRead } from '@/hooks/useRead';
 import { useScreenFocused } from '@/hooks/useScreenFocused';
+import { useOnline } from '@/stores/connection';
 
 /** At a handoff or a return the two stand face to face, and cannot wait for the next alert. */
 const doorstepIntervalMs = 3000;
@@ -12,10 +13,11 @@ const atDoorstep = (loan?: Loan) => loan?.state === 'accepted' || loan?.state ==
 
 /** One loan. Until it arrives, a list's copy stands in, with no `events`. */
 export function useLoan(id: string) {
+  const online = useOnline();
   const { data, error, refetch } = useRead(
     api.getLoan,
     { params: { id } },
-    { refetchInterval: ({ state }) => atDoorstep(state.data) && doorstepIntervalMs }
+    { refetchInterval: ({ state }) => online && atDoorstep(state.data) && doorstepIntervalMs }
   );
 
   const seenUpTo = useScreenFocused() && data?.updatedAt;

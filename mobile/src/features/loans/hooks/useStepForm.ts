@@ -16,11 +16,11 @@ const outcomes: Partial<Record<Step, 'back' | 'lost'>> = {
 };
 
 /** Takes one step, with its optional note and, for an extension, its date. */
-export function useStepForm(loan: Loan, step: Step, onTaken: () => void) {
+export function useStepForm(loan: Loan, step: Step, onTaken: () => void, note = '') {
   const earliestExtension = loan.untilDate < today() ? today() : addDays(loan.untilDate, 1);
   const form = useForm({
     resolver: zodResolver(stepForm),
-    defaultValues: { note: '', ...(step === 'ask-extension' && { untilDate: earliestExtension }) },
+    defaultValues: { note, ...(step === 'ask-extension' && { untilDate: earliestExtension }) },
   });
   const change = useChange(endpoints[step], { updates: api.getLoan, form });
 
@@ -33,6 +33,7 @@ export function useStepForm(loan: Loan, step: Step, onTaken: () => void) {
   return {
     control: form.control,
     earliestExtension,
+    typedNote: () => form.getValues('note') ?? '',
     hasNote: Boolean(form.formState.dirtyFields.note),
     sending: change.isPending,
     send: form.handleSubmit((values) => {
