@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { picture } from './photos';
 import { overHttp, signInOnPages } from './sign-in-pages';
 
+export const PASSWORD = 'correct horse battery';
 export const PHOTO = await picture(400, 300).jpeg().toBuffer();
 
 export function photoForm() {
@@ -13,7 +14,7 @@ export function photoForm() {
 
 /** Someone with a new account, who calls listening servers over HTTP. */
 export async function remotePerson(home: string, username = `user-${randomUUID().slice(0, 8)}`) {
-  const account = { username, password: 'correct horse battery', screen: 'create' } as const;
+  const account = { username, password: PASSWORD, screen: 'create' } as const;
   const tokens = await signInOnPages(overHttp(home), account);
   const authorization = `Bearer ${tokens.access_token}`;
 
