@@ -1,4 +1,4 @@
-import { api, type Fold, type Home } from '@folds/contract';
+import { api, type Fold, type Home, type Item } from '@folds/contract';
 import { create } from 'zustand';
 
 import { keyOf, queryClient, requestIn } from '@/services/cache';
@@ -21,15 +21,16 @@ export function dropFromHome(id: string): void {
 
 /** Forgets all that was read of any Fold but these: its members, its code and its items. */
 export function forgetOtherFolds(mine: Fold[]): void {
-  const cache = queryClient.getQueryCache();
-  const lost = cache.findAll({
+  const isLost = (foldId?: string) => !mine.some(({ id }) => id === foldId);
+  queryClient.removeQueries({
     type: 'inactive',
     predicate: ({ queryKey }) =>
-      String(queryKey[0]).startsWith(api.getFold.path) &&
-      !mine.some(({ id }) => id === requestIn(queryKey).params?.id),
+      String(queryKey[0]).startsWith(api.getFold.path) && isLost(requestIn(queryKey).params?.id),
   });
-  if (lost.length === 0) return;
-  lost.forEach((query) => cache.remove(query));
-  // An item does not say which Folds show it, so each must be read again.
-  queryClient.removeQueries({ queryKey: keyOf(api.getItem), type: 'inactive' });
+  // An item can be opened from an alert or a link, without its Fold ever being read.
+  queryClient.removeQueries({
+    type: 'inactive',
+    queryKey: keyOf(api.getItem),
+    predicate: ({ state }) => (state.data as Item | undefined)?.foldIds.some(isLost) ?? false,
+  });
 }
