@@ -27,7 +27,9 @@ export const itemCard = z.object({
   ownerId: id,
   name: z.string(),
   photoPath,
-  status: z.enum(['available', 'on_loan', 'passing_along', 'archived']),
+  status: z
+    .enum(['available', 'on_loan', 'passing_along', 'archived'])
+    .describe('`passing_along` shows only in the Fold where the item is offered.'),
   availability: z
     .enum(['available', 'reserved', 'on_loan', 'passing_along', 'unavailable', 'archived'])
     .describe('The status as the caller should read it.'),

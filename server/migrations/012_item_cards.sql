@@ -24,7 +24,9 @@ end $$;
 
 create view item_cards with (security_invoker) as
 select
-  id, owner_id, name, search_name, photo_path, care_note, status, due_date, created_at, updated_at,
+  id, owner_id, name, search_name, photo_path, care_note, due_date, created_at, updated_at,
+  -- Only the Fold that it is offered in may learn of an offer.
+  case when passing and not offered_to_me(id) then 'available' else status end as status,
   case
     when passing and not offered_to_me(id) then 'unavailable'
     else coalesce(lending, status)

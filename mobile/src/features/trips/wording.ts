@@ -12,9 +12,9 @@ export function packingOf({ itemCount, packedCount }: TripSummary): string {
 }
 
 /** Why an item whose `actions` lack `ask` cannot be asked for. */
-export function whyNotAsk({ actions, status }: ItemCard): string {
+export function whyNotAsk({ actions, availability }: ItemCard): string {
   if (actions.includes('edit')) return 'That one is yours. A trip lists what you borrow.';
-  return status === 'passing_along'
+  return availability === 'passing_along' || availability === 'unavailable'
     ? 'That item is not being lent at the moment.'
     : 'You have already asked for that. Add it from “My loans”.';
 }

@@ -22,7 +22,7 @@ function whyNot({ availability }: ItemCard, action: ItemAction): string {
     reserved: 'This item is promised to someone. Finish or cancel that loan first.',
     on_loan: 'This item is on loan. Finish that loan first.',
     passing_along: 'This offer has moved on. Have another look.',
-    unavailable: 'This item is not on offer to you.',
+    unavailable: 'This item is not available at the moment.',
     available:
       action === 'pass-along'
         ? 'Share this item with a Fold first.'

@@ -125,6 +125,11 @@ test('it is offered in one Fold that sees it, and is unavailable in the others',
     passAlong: null,
     actions: [],
   });
+  const seen = [
+    await cousin.call('getItem', on(item)),
+    await cousin.call('listFoldItems', on(family)),
+  ];
+  expect(JSON.stringify(seen)).not.toContain('passing_along');
   expect((await cousin.attempt('claimItem', on(item))).status).toBe(409);
   expect((await owner.attempt('claimItem', on(item))).status).toBe(403);
   expect((await (await world.person()).attempt('listClaims', on(item))).status).toBe(404);
