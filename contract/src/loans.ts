@@ -128,8 +128,8 @@ export const loanInput = z
   });
 
 export const stepInput = z.object({ note: text(limits.loanMessage).nullish() });
-export const extensionInput = stepInput.extend({ untilDate: calendarDate });
-export const closeInput = stepInput.extend({ outcome: z.enum(['back', 'lost']) });
+const extensionInput = stepInput.extend({ untilDate: calendarDate });
+const closeInput = stepInput.extend({ outcome: z.enum(['back', 'lost']) });
 
 const step = <Body extends z.ZodType>(action: LoanAction, summary: string, body: Body) =>
   endpoint({

@@ -7,7 +7,7 @@ import { onTestFinished, vi } from 'vitest';
 import { packagePath } from '../src/platform/package';
 
 /** The `folds` command as a process of its own, which ends with the test. */
-export function spawnFolds(settings: object, ...words: string[]) {
+function spawnFolds(settings: object, ...words: string[]) {
   const args = ['--import', 'tsx', packagePath('server/src/cli/main.ts'), ...words];
   const child = spawn(process.execPath, args, { env: { PORT: '0', ...settings } });
   onTestFinished(() => void child.kill('SIGKILL'));

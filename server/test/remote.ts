@@ -4,7 +4,7 @@ import { picture } from './photos';
 import { overHttp, signInOnPages } from './sign-in-pages';
 
 export const PASSWORD = 'correct horse battery';
-export const PHOTO = await picture(400, 300).jpeg().toBuffer();
+const PHOTO = await picture(400, 300).jpeg().toBuffer();
 
 export function photoForm() {
   const form = new FormData();

@@ -1,0 +1,15 @@
+/** @type {import('knip').KnipConfig} */
+export default {
+  ignoreExportsUsedInFile: { interface: true, type: true },
+  workspaces: {
+    '.': {
+      entry: ['server/src/cli/main.ts'],
+      // Fastify's own dependency, held at the last release that runs on Node 20.
+      ignoreDependencies: ['light-my-request'],
+      // The fault proofs use these parts of the operating system.
+      ignoreBinaries: ['mount', 'pg_config', 'runuser', 'umount'],
+    },
+    mobile: { entry: ['scripts/*.mts'] },
+    contract: { includeEntryExports: true },
+  },
+};
