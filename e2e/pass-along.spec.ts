@@ -8,12 +8,13 @@ test('check 11: a tent that is passed along changes owner', async ({ newPerson, 
   const { item, ask } = await drillAmong(ada, ben, cy);
   await ada.call('updateItem', { ...on(item), body: { name: 'Tent' } });
   const home = await ben.call('createFold', { body: { name: 'Our house', kind: 'household' } });
-  await ask(cy);
 
   await ada.open(`/items/${item.id}`);
   await button(ada.page, /^Pass along/).click();
-  await expect(ada.page.getByText('1 request to borrow it will be declined.')).toBeVisible();
+  await ask(cy);
   await button(ada.page, 'Start passing along').click();
+  await expect(ada.page.getByText('Cy’s request will be declined.')).toBeVisible();
+  await button(ada.page, 'Pass it along').click();
   await expect(heading(ada.page, 'On offer in Maple Street')).toBeVisible();
 
   await cy.call('claimItem', on(item));

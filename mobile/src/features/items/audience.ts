@@ -23,16 +23,3 @@ export const seenBy = (item: Item): string =>
 
 export const requestsFor = ({ openLoans }: Item) =>
   openLoans.filter(({ state }) => state === 'requested');
-
-/** What would end if only `foldIds` saw the item, a sentence each. Archiving and deleting leave none. */
-export function whatEnds(item: Item, foldIds: string[] = []): string[] {
-  const askers = requestsFor(item)
-    .filter(({ seenThrough }) => !seenThrough.some((id) => foldIds.includes(id)))
-    .map(({ borrower }) => borrower.displayName);
-  const offerEnds = item.passAlong && !foldIds.includes(item.passAlong.foldId);
-  return [
-    askers.length === 1 && `${askers[0]}’s request will be cancelled.`,
-    askers.length > 1 && `Requests from ${listed(askers)} will be cancelled.`,
-    offerEnds && 'Your offer to pass it along will end.',
-  ].filter((sentence) => typeof sentence === 'string');
-}

@@ -1,33 +1,24 @@
 import { api, type Departure, type Fold } from '@folds/contract';
-import { useMutation } from '@tanstack/react-query';
 
+import { useFreshRead } from '@/hooks/useFreshRead';
 import { call } from '@/services/api';
-import { queryClient } from '@/services/cache';
 import { confirm, type Question } from '@/stores/dialogs';
-import { showToast } from '@/stores/toasts';
 
 type Ask = (fold: Fold, departure: Departure) => Question;
 
-/** Asks before someone goes from a Fold. The counts are read afresh, never from the cache. */
+/** Asks before someone goes from a Fold, with the counts as they are now. */
 export function useConfirmDeparture(id: string) {
-  const { mutate, isPending } = useMutation({
-    mutationFn: (userId: string) =>
-      Promise.all([
-        call(api.getFold, { params: { id } }),
-        call(api.previewDeparture, { params: { id, userId } }),
-      ]),
-    onError({ message, gone }) {
-      if (gone) void queryClient.invalidateQueries();
-      showToast({ message, tone: 'danger' });
-    },
-  });
+  const { run, reading } = useFreshRead((userId: string) =>
+    Promise.all([
+      call(api.getFold, { params: { id } }),
+      call(api.previewDeparture, { params: { id, userId } }),
+    ])
+  );
 
   const confirmDeparture = (userId: string, ask: Ask, proceed: (fold: Fold) => void) =>
-    mutate(userId, {
-      async onSuccess([fold, departure]) {
-        if (await confirm(ask(fold, departure))) proceed(fold);
-      },
+    run(userId, async ([fold, departure]) => {
+      if (await confirm(ask(fold, departure))) proceed(fold);
     });
 
-  return { confirmDeparture, counting: isPending };
+  return { confirmDeparture, counting: reading };
 }

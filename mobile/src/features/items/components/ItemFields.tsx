@@ -5,7 +5,7 @@ import { FormTextField } from '@/components/FormTextField';
 import { Notice } from '@/components/Notice';
 import { PhotoField } from '@/features/media/components/PhotoField';
 
-import { whatEnds } from '../audience';
+import { whatEnds } from '../consequences';
 import type { ItemDraft } from '../hooks/useItemForm';
 
 import { FoldCheckboxes } from './FoldCheckboxes';

@@ -9,10 +9,11 @@ import { photoDraft } from '@/features/media/picking';
 import { tray } from '@/features/notifications/tray';
 import { useChange } from '@/hooks/useChange';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { confirm } from '@/stores/dialogs';
 import { showToast } from '@/stores/toasts';
 
-import { whatEnds } from '../audience';
+import { askToUntick } from '../consequences';
+
+import { useConfirmOnItem } from './useConfirmOnItem';
 
 const itemForm = itemInput.extend({ photoPath: photoDraft });
 type Values = z.output<typeof itemForm>;
@@ -23,18 +24,6 @@ const valuesOf = (item?: Item) => ({
   careNote: item?.careNote ?? '',
   foldIds: item?.foldIds ?? [],
 });
-
-async function acceptsWhatEnds(item: Item, foldIds: string[]): Promise<boolean> {
-  const points = whatEnds(item, foldIds);
-  if (points.length === 0) return true;
-  return confirm({
-    title: 'Change who sees it?',
-    message: `Some people will no longer see ${item.name}.`,
-    points,
-    confirmLabel: 'Save anyway',
-    cancelLabel: 'Keep editing',
-  });
-}
 
 /** Edits `item`, or without one lists a new item. Saving leaves the screen. */
 export function useItemForm(folds: Fold[], item?: Item) {
@@ -48,6 +37,7 @@ export function useItemForm(folds: Fold[], item?: Item) {
   const { dirtyFields, isDirty } = form.formState;
   const leave = useLeaveGuard(isDirty);
   const photos = usePhotoUpload();
+  const { confirmOnItem, checking } = useConfirmOnItem();
   const create = useChange(api.createItem, { updates: api.getItem, form });
   const update = useChange(api.updateItem, { updates: api.getItem, form });
 
@@ -62,22 +52,24 @@ export function useItemForm(folds: Fold[], item?: Item) {
     if (!item) return create.mutate({ body: values }, { onSuccess });
     // Only what was changed here, so that an edit made on another device is not undone.
     const changed = Object.entries(values).filter(([name]) => name in dirtyFields);
-    update.mutate({ params: { id: item.id }, body: Object.fromEntries(changed) }, { onSuccess });
+    const request = { params: { id: item.id }, body: Object.fromEntries(changed) };
+    const proceed = () => update.mutate(request, { onSuccess });
+    if (!dirtyFields.foldIds) return proceed();
+    // Asked last, after any upload, so that no request slips in unannounced meanwhile.
+    confirmOnItem(item.id, (fresh) => askToUntick(fresh, values.foldIds), proceed);
   }
 
-  const save = form.handleSubmit(async (values) => {
+  const save = form.handleSubmit((values) => {
     // A Fold that was left while the form was open has no checkbox to untick.
     const stillMine = (id: string) =>
       folds.some((fold) => fold.id === id) || item?.foldIds.includes(id);
-    const foldIds = values.foldIds.filter(stillMine);
-    if (!item || (await acceptsWhatEnds(item, foldIds)))
-      photos.submit({ ...values, foldIds }, send);
+    photos.submit({ ...values, foldIds: values.foldIds.filter(stillMine) }, send);
   });
 
   return {
     form,
     progress: photos.progress,
-    saving: photos.isPending || create.isPending || update.isPending,
+    saving: photos.isPending || checking || create.isPending || update.isPending,
     save: () => save(),
   };
 }

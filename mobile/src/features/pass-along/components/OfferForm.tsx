@@ -3,17 +3,13 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { ChoiceList } from '@/components/ChoiceList';
-import { Notice } from '@/components/Notice';
 import { foldKinds } from '@/features/folds/kinds';
-import { requestsFor } from '@/features/items/audience';
-import { countOf } from '@/services/words';
 
 import { useOffer } from '../hooks/useOffer';
 
 export function OfferForm({ item, onOffered }: { item: Item; onOffered: () => void }) {
   const { busy, start } = useOffer(item);
   const [foldId, setFoldId] = useState(item.folds.length === 1 ? item.foldIds[0] : undefined);
-  const requests = requestsFor(item).length;
 
   return (
     <>
@@ -28,12 +24,6 @@ export function OfferForm({ item, onOffered }: { item: Item; onOffered: () => vo
         value={foldId}
         onChange={setFoldId}
       />
-      {requests > 0 && (
-        <Notice
-          tone="warning"
-          message={`${countOf(requests, 'request')} to borrow it will be declined.`}
-        />
-      )}
       <Button
         label="Start passing along"
         changes
