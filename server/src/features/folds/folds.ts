@@ -6,12 +6,16 @@ import { limits } from '@folds/contract';
 import type { Fold } from '@folds/contract';
 
 import type { Caller } from '../../platform/database/gateway';
+import type { Db } from '../../platform/database/kysely';
+import { me } from '../../platform/database/person';
+import { statement } from '../../platform/database/statement';
+import type { Param } from '../../platform/database/statement';
 import { ApiError, forbidden, found } from '../../platform/errors';
 
 type FoldFields = Pick<Fold, 'name' | 'kind'>;
 
 /** The caller's Folds, in the order that they joined them. */
-export const selectMyFolds = ({ db, userId }: Caller) =>
+const selectMyFolds = (db: Db) =>
   db
     .selectFrom('memberships as mine')
     .innerJoin('folds', 'folds.id', 'mine.foldId')
@@ -25,11 +29,20 @@ export const selectMyFolds = ({ db, userId }: Caller) =>
         'itemCount'
       ),
     ])
-    .where('mine.userId', '=', userId)
+    .where('mine.userId', '=', me)
     .orderBy('mine.seq');
 
-export const getFold = async (caller: Caller, id: string): Promise<Fold> =>
-  found(await selectMyFolds(caller).where('id', '=', id).executeTakeFirst());
+const myFolds = statement(selectMyFolds);
+export const listFolds = (caller: Caller): Promise<Fold[]> => myFolds(caller, {});
+
+const foldById = statement((db, { id }: { id: Param<string> }) =>
+  selectMyFolds(db).where('id', '=', id)
+);
+
+export async function getFold(caller: Caller, id: string): Promise<Fold> {
+  const [fold] = await foldById(caller, { id });
+  return found(fold);
+}
 
 export async function requireAdmin({ db, userId }: Caller, id: string) {
   const fold = await db

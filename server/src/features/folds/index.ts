@@ -7,7 +7,7 @@ import type { Feature } from '../../platform/feature';
 import { asApiError } from '../../platform/http/error-handler';
 
 import { previewDeparture } from './departure';
-import { createFold, deleteFold, getFold, selectMyFolds, updateFold } from './folds';
+import { createFold, deleteFold, getFold, listFolds, updateFold } from './folds';
 import { createInvite, getInvite, joinFold, revokeInvite } from './invites';
 import { handOver, listMembers, removeMember } from './members';
 
@@ -15,9 +15,7 @@ const isBadCode = (error: unknown) => asApiError(error)?.code.startsWith('invite
 
 export const folds: Feature = {
   routes({ handle, handleInSteps }, { throttle }) {
-    handle(api.listFolds, async (caller, { query }) =>
-      sliceToPage(await selectMyFolds(caller).execute(), query)
-    );
+    handle(api.listFolds, async (caller, { query }) => sliceToPage(await listFolds(caller), query));
     handle(api.createFold, (caller, { body }) => createFold(caller, body));
     handle(api.getFold, (caller, { params }) => getFold(caller, params.id));
     handle(api.updateFold, (caller, { params, body }) => updateFold(caller, params.id, body));

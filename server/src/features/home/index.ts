@@ -4,8 +4,10 @@ import { api } from '@folds/contract';
 import type { Home } from '@folds/contract';
 
 import type { Caller } from '../../platform/database/gateway';
+import { statement } from '../../platform/database/statement';
+import { found } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
-import { selectMyFolds } from '../folds/folds';
+import { listFolds } from '../folds/folds';
 import { myRole } from '../loans/detail';
 import { unreadCount } from '../notifications/inbox';
 
@@ -22,14 +24,13 @@ const counts = sql<Home['counts']>`(
     'unread', ${unreadCount})
   from loans where is_open)`;
 
+const standing = statement((db) =>
+  db.selectNoFrom([actionNeeded.as('actionNeeded'), counts.as('counts')])
+);
+
 async function getHome(caller: Caller): Promise<Home> {
-  const [folds, rest] = await Promise.all([
-    selectMyFolds(caller).execute(),
-    caller.db
-      .selectNoFrom([actionNeeded.as('actionNeeded'), counts.as('counts')])
-      .executeTakeFirstOrThrow(),
-  ]);
-  return { folds, ...rest };
+  const [folds, [rest]] = await Promise.all([listFolds(caller), standing(caller, {})]);
+  return { folds, ...found(rest) };
 }
 
 export const home: Feature = {

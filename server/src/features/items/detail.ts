@@ -4,12 +4,15 @@ import type { Api, InputOf, Item, Page } from '@folds/contract';
 
 import type { Caller } from '../../platform/database/gateway';
 import type { Db } from '../../platform/database/kysely';
-import { NEWEST, readCursor, timeAndId, toPage } from '../../platform/database/paging';
-import { personIn } from '../../platform/database/person';
+import { newestFirst, spanOf, toPage } from '../../platform/database/paging';
+import type { Span } from '../../platform/database/paging';
+import { me, personIn } from '../../platform/database/person';
+import { statement } from '../../platform/database/statement';
+import type { Param } from '../../platform/database/statement';
 import { found } from '../../platform/errors';
 
-import { cardColumns } from './grid';
-import { nameMatches } from './search';
+import { cardColumns } from './card';
+import { nameMatches, patternsOf } from './search';
 
 // None of these asks who the caller is: the row policies leave each person their own share.
 
@@ -52,24 +55,34 @@ const toItem = (row: Omit<Item, 'foldIds'>): Item => ({
   foldIds: row.folds.map((fold) => fold.id),
 });
 
-export const getItem = async ({ db }: Caller, id: string): Promise<Item> =>
-  toItem(found(await selectItems(db).where('id', '=', id).executeTakeFirst()));
+const itemById = statement((db, { id }: { id: Param<string> }) =>
+  selectItems(db).where('id', '=', id)
+);
 
-export async function listMyItems(
-  { db, userId }: Caller,
-  { cursor, limit, q, archived }: InputOf<Api['listMyItems']>['query']
-): Promise<Page<Item>> {
-  const [time, id] = readCursor(cursor, timeAndId) ?? NEWEST;
-  const rows = await selectItems(db)
-    .where('ownerId', '=', userId)
-    .where(sql<boolean>`(created_at, id) < (${time}, ${id})`)
-    .$if(Boolean(q), (query) => query.where(nameMatches(q ?? '')))
+export async function getItem(caller: Caller, id: string): Promise<Item> {
+  const [row] = await itemById(caller, { id });
+  return toItem(found(row));
+}
+
+interface Filters {
+  patterns?: Param<string[]>;
+  archived?: boolean;
+}
+
+const myItems = statement((db, { patterns, archived, ...span }: Filters & Span) =>
+  selectItems(db)
+    .where('ownerId', '=', me)
+    .where(nameMatches(patterns))
     .$if(archived !== undefined, (query) =>
       query.where('status', archived ? '=' : '<>', 'archived')
     )
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (row) => [row.createdAt, row.id], toItem);
+    .$call(newestFirst(span, 'createdAt'))
+);
+
+export async function listMyItems(
+  caller: Caller,
+  { q, archived, ...page }: InputOf<Api['listMyItems']>['query']
+): Promise<Page<Item>> {
+  const rows = await myItems(caller, { patterns: patternsOf(q), archived, ...spanOf(page) });
+  return toPage(rows, page.limit, (row) => [row.createdAt, row.id], toItem);
 }

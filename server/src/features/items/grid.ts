@@ -3,47 +3,56 @@ import { sql } from 'kysely';
 import type { Api, InputOf, ItemCard, Page } from '@folds/contract';
 
 import type { Caller } from '../../platform/database/gateway';
-import { NEWEST, readCursor, timeAndId, toPage } from '../../platform/database/paging';
+import { newestFirst, spanOf, writeCursor } from '../../platform/database/paging';
+import type { Span } from '../../platform/database/paging';
+import { statement } from '../../platform/database/statement';
+import type { Param } from '../../platform/database/statement';
+import { JsonText } from '../../platform/http/json-text';
 import { getFold } from '../folds/folds';
 
-import { nameMatches } from './search';
+import { cardColumns, cardRecord } from './card';
+import { nameMatches, patternsOf } from './search';
 
-export const cardColumns = [
-  'card.id',
-  'card.ownerId',
-  'card.name',
-  'card.photoPath',
-  'card.status',
-  'card.availability',
-  'card.dueDate',
-  'card.actions',
-] as const;
+interface Filters {
+  foldId: Param<string>;
+  patterns?: Param<string[]>;
+  available?: boolean;
+}
+
+/** The busiest query of all, so the database writes the page's JSON and the server passes it on. */
+const gridPage = statement((db, { foldId, patterns, available, ...span }: Filters & Span) => {
+  const listed = db
+    .selectFrom('itemVisibility')
+    .innerJoin('itemCards as card', 'card.id', 'itemId')
+    .select([...cardColumns, 'listedAt'])
+    .select(sql`row_number() over (order by listed_at desc, item_id desc)`.as('place'))
+    .where('foldId', '=', foldId)
+    .where(sql<boolean>`not hidden`)
+    .where(nameMatches(patterns))
+    .$if(available === true, (query) => query.where('availability', '=', 'available'))
+    .$call(newestFirst(span, 'listedAt', 'itemId'));
+
+  const { limit } = span;
+  return db
+    .selectFrom([listed.as('card'), sql`lateral (select ${cardRecord})`.as('shown')])
+    .select([
+      sql<string | null>`json_agg(shown) filter (where place <= ${limit})::text`.as('cards'),
+      sql<string>`min(listed_at) filter (where place = ${limit})`.as('lastTime'),
+      sql<string>`min(card.id::text) filter (where place = ${limit})`.as('lastId'),
+      sql<boolean>`count(*) > ${limit}`.as('more'),
+    ]);
+});
 
 export async function listFoldItems(
   caller: Caller,
   foldId: string,
-  { cursor, limit, q, available }: InputOf<Api['listFoldItems']>['query']
-): Promise<Page<ItemCard>> {
-  const [time, id] = readCursor(cursor, timeAndId) ?? NEWEST;
-  const rows = await caller.db
-    .selectFrom('itemVisibility')
-    .innerJoin('itemCards as card', 'card.id', 'itemId')
-    .select([...cardColumns, 'listedAt'])
-    .where('foldId', '=', foldId)
-    .where(sql<boolean>`not hidden and (listed_at, item_id) < (${time}, ${id})`)
-    .$if(Boolean(q), (query) => query.where(nameMatches(q ?? '')))
-    .$if(available === true, (query) => query.where('availability', '=', 'available'))
-    .orderBy('listedAt', 'desc')
-    .orderBy('itemId', 'desc')
-    .limit(limit + 1)
-    .execute();
+  { q, available, ...query }: InputOf<Api['listFoldItems']>['query']
+): Promise<JsonText<Page<ItemCard>>> {
+  const filters = { foldId, patterns: patternsOf(q), available };
+  const [page] = await gridPage(caller, { ...filters, ...spanOf(query) });
 
   // Only an empty page could be a Fold that is hidden or missing.
-  if (rows.length === 0) await getFold(caller, foldId);
-  return toPage(
-    rows,
-    limit,
-    (row) => [row.listedAt, row.id],
-    ({ listedAt, ...card }) => card
-  );
+  if (!page?.cards) await getFold(caller, foldId);
+  const next = page?.more ? writeCursor([page.lastTime, page.lastId]) : null;
+  return new JsonText(`{"data":${page?.cards ?? '[]'},"next":${JSON.stringify(next)}}`);
 }

@@ -3,9 +3,11 @@ import { sql } from 'kysely';
 import type { ItemAction, ItemCard } from '@folds/contract';
 
 import type { Caller } from '../../platform/database/gateway';
+import { statement } from '../../platform/database/statement';
+import type { Param } from '../../platform/database/statement';
 import { conflict, forbidden, found } from '../../platform/errors';
 
-import { cardColumns } from './grid';
+import { cardColumns } from './card';
 
 const neverForOwners: ItemAction[] = ['ask', 'claims', 'withdraw-claim'];
 const forEither: ItemAction[] = ['confirm-handoff'];
@@ -30,9 +32,13 @@ function whyNot({ availability }: ItemCard, action: ItemAction): string {
   }[availability];
 }
 
-export async function getCard({ db }: Caller, id: string): Promise<ItemCard> {
-  const card = db.selectFrom('itemCards as card').select(cardColumns).where('id', '=', id);
-  return found(await card.executeTakeFirst());
+const cardById = statement((db, { id }: { id: Param<string> }) =>
+  db.selectFrom('itemCards as card').select(cardColumns).where('id', '=', id)
+);
+
+export async function getCard(caller: Caller, id: string): Promise<ItemCard> {
+  const [card] = await cardById(caller, { id });
+  return found(card);
 }
 
 /** Refuses whatever the item's `actions` do not list: 403 for the wrong person, else 409. */

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+import type { Param } from '../../platform/database/statement';
+
 /** Letters that Unicode does not take apart, as people type them on a plain keyboard. */
 const plainSpelling: Record<string, string> = {
   æ: 'ae',
@@ -34,10 +36,14 @@ export const searchable = (text: string): string =>
     .replace(/\P{ASCII}/gu, (letter) => plainSpelling[letter] ?? letter)
     .normalize('NFC');
 
-/** Matches items whose name holds every word of `query`, in any order. */
-export function nameMatches(query: string) {
-  const patterns = searchable(query)
-    .split(/\s+/)
-    .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return sql<boolean>`search_name like all (${patterns})`;
-}
+/** One `like` pattern for each word of a search, or none when nothing is searched for. */
+export const patternsOf = (query?: string) =>
+  query
+    ? searchable(query)
+        .split(/\s+/)
+        .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)
+    : undefined;
+
+/** Matches items whose name holds every word, in any order. */
+export const nameMatches = (patterns?: Param<string[]>) =>
+  patterns ? sql<boolean>`search_name like all (${patterns})` : sql.lit(true);

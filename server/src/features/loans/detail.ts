@@ -6,6 +6,8 @@ import type { Loan, LoanRole, LoanSummary } from '@folds/contract';
 import type { Caller } from '../../platform/database/gateway';
 import type { Db } from '../../platform/database/kysely';
 import { personIn } from '../../platform/database/person';
+import { statement } from '../../platform/database/statement';
+import type { Param } from '../../platform/database/statement';
 import { found } from '../../platform/errors';
 
 import { actionsOn, obstacleTo } from './rules';
@@ -67,18 +69,25 @@ const events = sql<Loan['events']>`(
 const canAskAgain = sql<boolean>`(not is_open and borrower_id = (select me())
   and exists (select from item_cards where id = loans.item_id and 'ask' = any (actions)))`;
 
-export async function getLoan({ db, now }: Caller, id: string): Promise<Loan> {
-  const row = found(
-    await selectLoans(db)
-      .select([events.as('events'), canAskAgain.as('canAskAgain')])
-      .where('id', '=', id)
-      .executeTakeFirst()
-  );
-  return { ...toLoanSummary(row, now), events: row.events, canAskAgain: row.canAskAgain };
+const wholeLoan = statement((db, { id }: { id: Param<string> }) =>
+  selectLoans(db)
+    .select([events.as('events'), canAskAgain.as('canAskAgain')])
+    .where('id', '=', id)
+);
+
+export async function getLoan(caller: Caller, id: string): Promise<Loan> {
+  const [row] = await wholeLoan(caller, { id });
+  const { events, canAskAgain, ...summary } = found(row);
+  return { ...toLoanSummary(summary, caller.now), events, canAskAgain };
 }
 
+const loanById = statement((db, { id }: { id: Param<string> }) =>
+  selectLoans(db).where('id', '=', id)
+);
+
 /** The loan as it stands once nobody else can change it or its item. */
-export async function lockLoan({ db }: Caller, id: string): Promise<LoanRow> {
-  await sql`select lock_loan(${id})`.execute(db);
-  return found(await selectLoans(db).where('id', '=', id).executeTakeFirst());
+export async function lockLoan(caller: Caller, id: string): Promise<LoanRow> {
+  await sql`select lock_loan(${id})`.execute(caller.db);
+  const [row] = await loanById(caller, { id });
+  return found(row);
 }

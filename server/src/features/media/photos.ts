@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import { limits } from '@folds/contract';
 
 import type { Caller } from '../../platform/database/gateway';
+import { statement } from '../../platform/database/statement';
+import type { Param } from '../../platform/database/statement';
 
 import { refusals } from './refusals';
 
@@ -20,12 +22,10 @@ export async function recordPhoto(caller: Caller, path: string, bytes: number) {
   return { path };
 }
 
+const photoAt = statement((db, { path }: { path: Param<string> }) =>
+  db.selectFrom('media').select('path').where('path', '=', path)
+);
+
 /** The row policies decide: the uploader until it is attached, then whoever sees its record. */
-export async function canSeePhoto({ db }: Caller, path: string) {
-  const row = await db
-    .selectFrom('media')
-    .select('path')
-    .where('path', '=', path)
-    .executeTakeFirst();
-  return row !== undefined;
-}
+export const canSeePhoto = async (caller: Caller, path: string) =>
+  (await photoAt(caller, { path })).length > 0;

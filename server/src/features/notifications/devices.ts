@@ -5,6 +5,8 @@ import type { Alert, Api, InputOf } from '@folds/contract';
 
 import { DAY, later } from '../../platform/clock';
 import type { Caller } from '../../platform/database/gateway';
+import { statement } from '../../platform/database/statement';
+import type { Param } from '../../platform/database/statement';
 import { found } from '../../platform/errors';
 import { EVERY_HOUR } from '../../platform/scheduler';
 import type { Job } from '../../platform/scheduler';
@@ -44,18 +46,16 @@ export async function unregisterDevice({ db }: Caller, id: string) {
   );
 }
 
-async function queuedFor({ db }: Caller, id: string): Promise<string[]> {
-  const device = await db
-    .selectFrom('deviceTokens')
-    .select(
-      sql<
-        string[]
-      >`array(select notification_id from deliveries where device_id = device_tokens.id)`.as(
-        'queued'
-      )
-    )
-    .where('id', '=', id)
-    .executeTakeFirst();
+const queue = sql<
+  string[]
+>`array(select notification_id from deliveries where device_id = device_tokens.id)`;
+
+const deviceQueue = statement((db, { id }: { id: Param<string> }) =>
+  db.selectFrom('deviceTokens').select(queue.as('queued')).where('id', '=', id)
+);
+
+async function queuedFor(caller: Caller, id: string): Promise<string[]> {
+  const [device] = await deviceQueue(caller, { id });
   return found(device).queued;
 }
 

@@ -6,8 +6,10 @@ import type { Api, InputOf, Notification, Page, PageQuery } from '@folds/contrac
 
 import type { Caller } from '../../platform/database/gateway';
 import type { Db } from '../../platform/database/kysely';
-import { readCursor, toPage } from '../../platform/database/paging';
-import { optionalPersonIn } from '../../platform/database/person';
+import { readCursor, toPage, withSpare } from '../../platform/database/paging';
+import { me, optionalPersonIn } from '../../platform/database/person';
+import { statement } from '../../platform/database/statement';
+import type { Param } from '../../platform/database/statement';
 
 import { wording } from './wording';
 
@@ -31,16 +33,20 @@ export function toNotification({ seq, subject, ...row }: Row): Notification {
   return { ...row, message: sentence(row.actor?.displayName ?? 'Someone', what) };
 }
 
+const inbox = statement((db, { before, limit }: { before: Param<number>; limit: Param<number> }) =>
+  selectNotifications(db)
+    .where('userId', '=', me)
+    .where('seq', '<', before)
+    .orderBy('seq', 'desc')
+    .limit(withSpare(limit))
+);
+
 export async function listNotifications(
-  { db, userId }: Caller,
+  caller: Caller,
   { cursor, limit }: PageQuery
 ): Promise<Page<Notification>> {
-  const rows = await selectNotifications(db)
-    .where('userId', '=', userId)
-    .where('seq', '<', readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('seq', 'desc')
-    .limit(limit + 1)
-    .execute();
+  const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
+  const rows = await inbox(caller, { before, limit });
   return toPage(rows, limit, (row) => row.seq, toNotification);
 }
 

@@ -6,7 +6,10 @@ import type { Page, PageQuery, Trip, TripSummary } from '@folds/contract';
 
 import type { Caller } from '../../platform/database/gateway';
 import type { Db } from '../../platform/database/kysely';
-import { NEWEST, readCursor, toPage } from '../../platform/database/paging';
+import { newestFirst, spanOf, toPage } from '../../platform/database/paging';
+import type { Span } from '../../platform/database/paging';
+import { statement } from '../../platform/database/statement';
+import type { Param } from '../../platform/database/statement';
 import { found } from '../../platform/errors';
 import { selectLoans, toLoanSummary } from '../loans/detail';
 
@@ -15,40 +18,38 @@ const dateAndId = z.tuple([calendarDate, id]);
 const selectTrips = (db: Db) =>
   db.selectFrom('trips').select(['id', 'userId', 'name', 'startDate', 'endDate']);
 
-export async function listTrips(
-  { db }: Caller,
-  { cursor, limit }: PageQuery
-): Promise<Page<TripSummary>> {
-  const [date, id] = readCursor(cursor, dateAndId) ?? NEWEST;
-  const rows = await selectTrips(db)
+const myTrips = statement((db, span: Span) =>
+  selectTrips(db)
     .select([
       sql<number>`(select count(*) from trip_items where trip_id = trips.id)`.as('itemCount'),
       sql<number>`(select count(*) from trip_items where trip_id = trips.id and packed)`.as(
         'packedCount'
       ),
     ])
-    .where(sql<boolean>`(start_date, id) < (${date}, ${id})`)
-    .orderBy('startDate', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
+    .$call(newestFirst(span, 'startDate'))
+);
+
+export async function listTrips(caller: Caller, page: PageQuery): Promise<Page<TripSummary>> {
   return toPage(
-    rows,
-    limit,
+    await myTrips(caller, spanOf(page, dateAndId)),
+    page.limit,
     (row) => [row.startDate, row.id],
     (row) => row
   );
 }
 
-export async function getTrip({ db, now }: Caller, id: string): Promise<Trip> {
+const checklist = statement((db, { id }: { id: Param<string> }) =>
+  selectLoans(db)
+    .innerJoin('tripItems', 'tripItems.loanId', 'loans.id')
+    .select('packed')
+    .where('tripId', '=', id)
+    .orderBy('tripItems.seq')
+);
+
+export async function getTrip(caller: Caller, id: string): Promise<Trip> {
   const [trip, rows] = await Promise.all([
-    selectTrips(db).where('id', '=', id).executeTakeFirst(),
-    selectLoans(db)
-      .innerJoin('tripItems', 'tripItems.loanId', 'loans.id')
-      .select('packed')
-      .where('tripId', '=', id)
-      .orderBy('tripItems.seq')
-      .execute(),
+    selectTrips(caller.db).where('id', '=', id).executeTakeFirst(),
+    checklist(caller, { id }),
   ]);
   return {
     ...found(trip),
@@ -57,7 +58,7 @@ export async function getTrip({ db, now }: Caller, id: string): Promise<Trip> {
     items: rows.map(({ packed, ...loan }) => ({
       loanId: loan.id,
       packed,
-      loan: toLoanSummary(loan, now),
+      loan: toLoanSummary(loan, caller.now),
     })),
   };
 }

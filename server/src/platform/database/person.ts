@@ -2,6 +2,9 @@ import { sql } from 'kysely';
 
 import type { Person } from '@folds/contract';
 
+/** The caller's id, worked out once for the whole statement. */
+export const me = sql<string>`(select me())`;
+
 /** The user whose id is in `column`, as far as the row policies let the caller see them. */
 export const personIn = (column: string) => sql<Person>`coalesce(
   (select json_build_object(

@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
@@ -9,6 +8,8 @@ import { notFound } from '../errors';
 import { version } from '../package';
 
 import { handleError } from './error-handler';
+import { guardHeaders } from './headers';
+import { serialise } from './json-text';
 import { limitRate } from './rate-limit';
 
 /** The HTTP server with all that its routes share, and no routes of Folds' own yet. */
@@ -26,8 +27,7 @@ export async function createApp(config: Config) {
   });
 
   app.setValidatorCompiler(validatorCompiler);
-  // Answers are typed by the contract, and the tests parse every one, so none is parsed here.
-  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  app.setSerializerCompiler(() => serialise);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) => handleError(notFound(), request, reply));
 
@@ -39,26 +39,7 @@ export async function createApp(config: Config) {
     (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done))
   );
 
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    done();
-  });
-
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'blob:', 'data:'],
-        connectSrc: ["'self'", 'blob:', 'data:'],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-  });
-
+  guardHeaders(app);
   await limitRate(app, config.rateLimit);
 
   await app.register(swagger, {

@@ -7,6 +7,7 @@ import type { Endpoint, InputOf, ResponseOf } from '@folds/contract';
 import type { Caller, Gateway, Session, Work } from '../database/gateway';
 
 import { once } from './idempotency';
+import type { JsonText } from './json-text';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -29,7 +30,7 @@ export interface Steps {
 type Handler<Context, E extends Endpoint> = (
   context: Context,
   input: InputOf<E>
-) => Promise<ResponseOf<E>>;
+) => Promise<ResponseOf<E> | JsonText<ResponseOf<E>>>;
 
 function schemaOf(endpoint: Endpoint): FastifySchema {
   const { summary, params, query, body, response } = endpoint;
