@@ -1,10 +1,8 @@
+import { dayFromNow as dayIn, on } from '../../server/test/remote';
+
 import type { Account } from './accounts';
 
-export const on = ({ id }: { id: string }) => ({ params: { id } });
-
-/** The UTC date that is `days` from today. */
-export const dayIn = (days: number) =>
-  new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10);
+export { dayIn, on };
 
 /** A Fold in which the first person lends a drill to the others. */
 export async function drillAmong(owner: Account, ...others: Account[]) {

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { hasS3, makeBucket } from '../test/bucket';
-import { dayFromNow, photoForm, remotePair } from '../test/remote';
+import { photos } from '../test/photos';
+import { dayFromNow, remotePair } from '../test/remote';
 import { beginSignIn, openForm, overHttp, refreshTokens } from '../test/sign-in-pages';
 import { makeStorage, onPostgres } from '../test/storage';
 
@@ -43,24 +44,30 @@ test.runIf(onPostgres && hasS3)(
     expect((await refreshTokens(overHttp(two.origin), owner.tokens.refresh_token)).status).toBe(
       200
     );
-    const { path: photoPath } = await owner.call('POST', '/media', photoForm());
-    const [first, second] = await inTurn(2, (origin) =>
-      owner.call('GET', photoPath, undefined, { origin })
-    );
+    const photoPath = await owner.upload(await photos.jpeg());
+    const [first, second] = await inTurn(2, async (origin) => {
+      const answer = await fetch(origin + photoPath, {
+        headers: { authorization: owner.authorization },
+      });
+      expect(answer.status).toBe(200);
+      return answer.arrayBuffer();
+    });
     expect(first.byteLength).toBeGreaterThan(0);
     expect(Buffer.from(second)).toEqual(Buffer.from(first));
 
     // Idempotency: one change sent to both at once happens once.
     const drill = { name: 'Drill', photoPath, foldIds: [fold.id] };
     const items = await inTurn(6, (origin) =>
-      owner.call('POST', '/items', drill, { origin, key: 'a' })
+      owner.call('createItem', { body: drill }, { origin, headers: { 'idempotency-key': 'a' } })
     );
     expect(items).toEqual(Array(6).fill(items[0]));
     expect(await count('items')).toBe(1);
 
     // Throttles: ten wrong codes and ten wrong passwords in all, not ten of each on each server.
     const joins = await inTurn(14, (origin) =>
-      borrower.attempt('POST', '/folds/join', { code: 'ABCDEFGH' }, { origin })
+      borrower
+        .call('joinFold', { body: { code: 'ABCDEFGH' } }, { origin })
+        .catch((refusal) => refusal)
     );
     const signIns = await inTurn(14, async (origin) => {
       const form = await openForm(overHttp(origin), beginSignIn(overHttp(origin)).path);
@@ -72,7 +79,9 @@ test.runIf(onPostgres && hasS3)(
 
     // Jobs: both run them all, and a lapsed request expires once.
     const dates = { fromDate: dayFromNow(1), untilDate: dayFromNow(1) };
-    await borrower.call('POST', '/loans', { itemId: items[0].id, foldId: fold.id, ...dates });
+    await borrower.call('requestLoan', {
+      body: { itemId: items[0].id, foldId: fold.id, ...dates },
+    });
     offset = 3 * DAY;
     await Promise.all(servers.flatMap(({ jobs, context }) => jobs.map((job) => job.run(context))));
     expect(await count(`loan_events where kind = 'expired'`)).toBe(1);

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { dayFromNow, photoForm, remotePair } from './remote';
+import { photos } from './photos';
+import { dayFromNow, on, remotePair } from './remote';
 
 const cursorOf = (key) => Buffer.from(JSON.stringify(key)).toString('base64url');
 const NO_ID = '00000000-0000-0000-0000-000000000000';
@@ -37,18 +38,19 @@ const badTypes = [...types, 'multipart/form-data', 'text/plain', ';'];
 /** Real records, so that a request with one bad part gets past everything else. */
 async function setScene(origin) {
   const { owner, borrower, fold } = await remotePair(origin);
-  const { path: photoPath } = await owner.call('POST', '/media', photoForm());
-  const item = await owner.call('POST', '/items', { name: 'Drill', photoPath, foldIds: [fold.id] });
+  const photoPath = await owner.upload(await photos.jpeg());
+  const item = await owner.call('createItem', {
+    body: { name: 'Drill', photoPath, foldIds: [fold.id] },
+  });
   const [from, until] = [dayFromNow(1), dayFromNow(3)];
   const ask = { itemId: item.id, foldId: fold.id, fromDate: from, untilDate: until };
-  const loan = await borrower.call('POST', '/loans', ask);
-  await owner.call('POST', `/loans/${loan.id}/accept`);
-  for (const party of [owner, borrower])
-    await party.call('POST', `/loans/${loan.id}/confirm-handoff`);
+  const loan = await borrower.call('requestLoan', { body: ask });
+  await owner.call('acceptLoan', on(loan));
+  for (const party of [owner, borrower]) await party.call('confirmHandoff', on(loan));
   const report = { type: 'damaged', description: 'Cracked', proposal: 'repair' };
-  const incident = await borrower.call('POST', `/loans/${loan.id}/incidents`, report);
+  const incident = await borrower.call('openIncident', { ...on(loan), body: report });
   const dates = { startDate: from, endDate: until };
-  const trip = await borrower.call('POST', '/trips', { name: 'Wales', ...dates });
+  const trip = await borrower.call('createTrip', { body: { name: 'Wales', ...dates } });
 
   const records = { folds: fold, items: item, loans: loan, incidents: incident, trips: trip };
   const known = {

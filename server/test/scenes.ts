@@ -3,10 +3,10 @@ import type { FoldKind } from '@folds/contract';
 import { DAY } from '../src/platform/clock';
 
 import { uploadPhoto } from './photos';
+import { on } from './remote';
 import type { TestPerson, World } from './world';
 
-/** A request's `params`, from any record. */
-export const on = ({ id }: { id: string }) => ({ params: { id } });
+export { on };
 
 export const onMember = (fold: { id: string }, person: { id: string }) => ({
   params: { id: fold.id, userId: person.id },

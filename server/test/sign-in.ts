@@ -6,6 +6,7 @@ import { MINUTE } from '../src/platform/clock';
 import type { Clock } from '../src/platform/clock';
 import type { Server } from '../src/server';
 
+import { PASSWORD } from './remote';
 import { refreshTokens, signInOnPages } from './sign-in-pages';
 import type { Fetch } from './sign-in-pages';
 
@@ -15,7 +16,7 @@ interface Stage {
   clock: Clock;
 }
 
-export const PASSWORD = 'correct horse battery';
+export { PASSWORD };
 
 /** A `Fetch` that needs no socket, and seems to come from `remoteAddress`. */
 export const injected =

@@ -2,34 +2,33 @@ import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { contentsAt } from '../contents';
-import { dayFromNow, photoForm, remotePair } from '../remote';
+import { picture } from '../photos';
+import { dayFromNow, on, remotePair } from '../remote';
+
+const photo = await picture(400, 300).jpeg().toBuffer();
 
 /** Uploads a photo, lists an item and walks a loan of it, noting each change that is answered. */
 async function lend({ owner, borrower, fold }, answered) {
-  const { path } = await owner.call('POST', '/media', photoForm());
-  answered.photos.push(path);
-  const item = await owner.call('POST', '/items', {
-    name: 'Drill',
-    photoPath: path,
-    foldIds: [fold.id],
+  const photoPath = await owner.upload(photo);
+  answered.photos.push(photoPath);
+  const item = await owner.call('createItem', {
+    body: { name: 'Drill', photoPath, foldIds: [fold.id] },
   });
   answered.items.push(item.id);
   const dates = { fromDate: dayFromNow(1), untilDate: dayFromNow(3) };
-  const { id } = await borrower.call('POST', '/loans', {
-    itemId: item.id,
-    foldId: fold.id,
-    ...dates,
+  const { id } = await borrower.call('requestLoan', {
+    body: { itemId: item.id, foldId: fold.id, ...dates },
   });
   answered.steps.push(`${id} requested`);
 
   for (const [person, action, event] of [
-    [owner, 'accept', 'accepted'],
-    [owner, 'confirm-handoff', 'handoff_confirmed'],
-    [borrower, 'confirm-handoff', 'handed_off'],
-    [borrower, 'start-return', 'returning'],
-    [owner, 'confirm-return', 'returned'],
+    [owner, 'acceptLoan', 'accepted'],
+    [owner, 'confirmHandoff', 'handoff_confirmed'],
+    [borrower, 'confirmHandoff', 'handed_off'],
+    [borrower, 'startReturn', 'returning'],
+    [owner, 'confirmReturn', 'returned'],
   ]) {
-    await person.call('POST', `/loans/${id}/${action}`, {});
+    await person.call(action, on({ id }));
     answered.steps.push(`${id} ${event}`);
   }
 }
