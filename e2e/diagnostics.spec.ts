@@ -1,5 +1,4 @@
 import { button, expect, openTab, screenshot, test, toast } from './support';
-import { newSession } from './support/accounts';
 import { drillAmong } from './support/lending';
 
 const itemName = 'Drill';
@@ -9,20 +8,15 @@ const nextReport = (page, kind: string) =>
   page.waitForRequest((request) => request.postData()?.includes(`"kind":"${kind}"`));
 
 test('a crash that quotes an item is reported without it, and there is a way back', async ({
-  browser,
-  server,
+  guard,
+  newPerson,
   newAccount,
 }) => {
-  const ada = await newAccount('Ada');
+  const ada = await newPerson('Ada');
   const ben = await newAccount('Ben');
   await (await drillAmong(ada, ben)).lendTo(ben);
-  // A browser of its own, since the usual ones fail a test that logs an error.
-  const localStorage = [
-    { name: 'folds.session', value: JSON.stringify(await newSession(server.url, ada)) },
-  ];
-  const page = await browser.newPage({
-    storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
-  });
+  guard.expectErrors(new RegExp(itemName));
+  const { page } = ada;
   const logged: string[] = [];
   page.on('console', (message) => logged.push(message.text()));
   await page.goto('/app');
@@ -53,7 +47,6 @@ test('a crash that quotes an item is reported without it, and there is a way bac
     void Promise.reject(Object.assign(new Error(name), { name }));
   }, itemName);
   expect((await uncaught).postDataJSON()).toEqual({ ...crash, errorType: 'other' });
-  await page.close();
 });
 
 test('a slow call is reported by its route, and a refused report raises no toast', async ({

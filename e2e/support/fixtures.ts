@@ -9,6 +9,7 @@ import {
 } from '@playwright/test';
 
 import { newAccount, newSession, type Account } from './accounts';
+import { createGuard, type Guard } from './guard';
 import { startServer, type Server } from './server';
 
 export interface Person extends Account {
@@ -19,8 +20,8 @@ export interface Person extends Account {
 }
 
 interface Fixtures {
-  /** Fails the test if a page reaches past our server, throws or logs an error. */
-  watch: (context: BrowserContext) => void;
+  /** Fails the test if any page of it reaches past our server, throws or logs an error. */
+  guard: Guard;
   /** A signed-out browser, on the Sign in screen or wherever `path` leads. */
   newVisitor: (path?: string, options?: BrowserContextOptions) => Promise<Page>;
   newPerson: (name: string, options?: BrowserContextOptions) => Promise<Person>;
@@ -46,35 +47,22 @@ export const test = base.extend<Fixtures, { server: Server }>({
     await use(server.url);
   },
 
-  async watch({ server }, use) {
-    const faults: string[] = [];
-    await use((context) => {
-      context.on('request', (request) => {
-        const { origin, protocol } = new URL(request.url());
-        if (origin !== server.url && protocol !== 'data:') faults.push(`Reached ${request.url()}`);
-      });
-      context.on('weberror', (thrown) => faults.push(`Threw ${thrown.error().stack}`));
-      context.on('console', (message) => {
-        // The browser itself logs each refused or failed request, and tests cause those on purpose.
-        if (message.type() !== 'error' || message.text().startsWith('Failed to load resource'))
-          return;
-        faults.push(`Logged ${message.text()}`);
-      });
-    });
-    expect(faults).toEqual([]);
-  },
+  guard: [
+    async ({ browser, server }, use) => {
+      const guard = createGuard(server.url);
+      browser.on('context', guard.watch);
+      await use(guard);
+      browser.off('context', guard.watch);
+      expect(guard.faults()).toEqual([]);
+    },
+    { auto: true },
+  ],
 
-  async context({ context, watch }, use) {
-    watch(context);
-    await use(context);
-  },
-
-  async newPage({ browser, watch }, use) {
+  async newPage({ browser }, use) {
     const contexts: BrowserContext[] = [];
     await use(async (options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
-      watch(context);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -1,4 +1,3 @@
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
@@ -53,9 +52,10 @@ export async function choosePhoto(page: Page, buffer?: Buffer, name = 'photo.jpg
   await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
 }
 
-/** Saves NAME-light.png and NAME-dark.png in FOLDS_SHOTS_DIR, for looking at a screen. */
+/** If FOLDS_SHOTS_DIR is set, saves NAME-light.png and NAME-dark.png there, for looking at. */
 export async function screenshot(page: Page, name: string) {
-  const folder = process.env.FOLDS_SHOTS_DIR ?? path.join(tmpdir(), 'folds-shots');
+  const folder = process.env.FOLDS_SHOTS_DIR;
+  if (!folder) return;
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(300);
