@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { systemBrowser } from './scripts/lib/browser.js';
@@ -5,6 +7,8 @@ import { systemBrowser } from './scripts/lib/browser.js';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  // Tests spend much of their time waiting, so even two cores keep two of them going.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 10_000 },

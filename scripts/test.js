@@ -20,7 +20,7 @@ function suite(name, command) {
 }
 
 suite('the contract and the server', 'npx vitest run');
-suite('the app as iOS and Android', 'npm test --workspace mobile');
+suite('the app as iOS and Android', 'npm test --workspace mobile -- --maxWorkers=2');
 await requireBrowser();
 suite('the app in a browser', 'npx playwright test');
 

@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import { fail, run, say } from './run.js';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The shell is Chromium without its windows and tabs, which take much of a test's time. */
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** The browser that FOLDS_CHROMIUM names, or else the first on PATH. */
 export const systemBrowser = () =>
