@@ -3,7 +3,7 @@ export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
   workspaces: {
     '.': {
-      entry: ['server/src/cli/main.ts'],
+      entry: ['server/src/cli/main.ts', 'bench/peer/serve.ts'],
       // Fastify's own dependency, held at the last release that runs on Node 20.
       ignoreDependencies: ['light-my-request'],
       // The fault proofs use these parts of the operating system.
