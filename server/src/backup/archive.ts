@@ -8,7 +8,7 @@ import { constants, createGunzip, createGzip } from 'node:zlib';
 
 import tar from 'tar-stream';
 
-import { codeOf, HostError } from '../platform/errors';
+import { HostError, reasonOf } from '../platform/errors';
 import { syncFolder } from '../platform/files/disk-store';
 
 /** One file of a tar. Tables are cut into many, so each is small enough to hold in memory. */
@@ -77,6 +77,6 @@ export async function* readArchive(file: string): Entries {
     yield* unpack(createReadStream(file), createGunzip());
   } catch (error) {
     if (!(error instanceof Error && 'syscall' in error)) throw damaged(file);
-    throw new HostError(`Folds cannot read ${file} (${codeOf(error)}).`);
+    throw new HostError(`Folds cannot read ${file}: ${reasonOf(error)}.`);
   }
 }

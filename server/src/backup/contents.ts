@@ -51,6 +51,9 @@ export const rowsEntry = (table: string, batch: number, rows: string[]): Entry =
   content: Buffer.from(`[\n${rows.join(',\n')}\n]\n`),
 });
 
+export const countRows = ({ content }: Entry) =>
+  (JSON.parse(content.toString()) as unknown[]).length;
+
 /** What an entry holds. Only a well-formed key comes out, so no name can lead out of the store. */
 export function identify({ name }: Entry) {
   const table = /^rows\/(\w+)\/\d+\.json$/.exec(name)?.[1];

@@ -1,5 +1,5 @@
 import type { Config } from '../platform/config';
-import { codeOf, HostError } from '../platform/errors';
+import { codeOf, HostError, reasonOf } from '../platform/errors';
 
 const NOT_WRITABLE = /^(EACCES|EPERM|EROFS|ENOTDIR|EEXIST|ENOENT)$/;
 const OUT_OF_SPACE = /^(ENOSPC|EDQUOT)$/;
@@ -16,7 +16,12 @@ export function explainOpening(error: unknown, { dataDir, databaseUrl }: Config)
   }
   if ('path' in error && NOT_WRITABLE.test(code)) {
     return new HostError(
-      `Folds cannot write to ${dataDir} (${code}): set FOLDS_DATA_DIR to a folder that it can.`
+      `Folds cannot write to ${dataDir} (${reasonOf(error)}): set FOLDS_DATA_DIR to a folder that it can.`
+    );
+  }
+  if (databaseUrl && code === 'ERR_INVALID_URL') {
+    return new HostError(
+      'DATABASE_URL is not a valid address. In a password, write # as %23, / as %2F and ? as %3F.'
     );
   }
   // The driver gives no code to a time-out, a dropped connection or a failed TLS or password step.

@@ -57,6 +57,11 @@ test('show lists ids, and what people typed cannot steer the terminal', async ()
   expect(shown).not.toContain(request.id);
 });
 
+test('show alone lists every username beside its name', async () => {
+  const { username } = await world.person('Priya');
+  expect(await folds('show')).toMatch(new RegExp(`^${username} +Priya$`, 'm'));
+});
+
 test('diagnostics lists what the apps have reported', async () => {
   expect(await folds('diagnostics')).toContain('No crash');
   const body = { kind: 'crash', platform: 'ios', appVersion: '1.0.0', errorType: 'TypeError' };

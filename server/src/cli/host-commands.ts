@@ -1,9 +1,10 @@
 import type { Entries } from '../backup/archive';
 import { backUp } from '../backup/backup';
-import { createResetLink, findUser } from '../features/auth';
+import { createResetLink, findUser, listUsers } from '../features/auth';
 import { listReports } from '../features/diagnostics/reports';
 import { listFoldsOf, setAdmin } from '../features/folds/host';
 import { closeLoanAsHost, listActiveLoansOf } from '../features/loans/host';
+import type { Db } from '../platform/database/kysely';
 import { HostError } from '../platform/errors';
 import type { JobContext } from '../platform/scheduler';
 
@@ -21,6 +22,35 @@ const printing = (linesOf: (context: HostContext, ...args: string[]) => Promise<
 
 const section = (title: string, rows: string[][]) =>
   rows.length > 0 ? ['', `${title}:`, ...aligned(rows)] : ['', `${title}: none`];
+
+/** Members know each other only by name, so this is how a host finds a forgotten username. */
+async function showEveryone(db: Db) {
+  const users = await listUsers(db);
+  if (users.length === 0) return ['Nobody has made an account yet.'];
+  const rows = users.map(({ username, displayName }) => [username, displayName ?? '']);
+  return aligned([['Username', 'Name'], ...rows]);
+}
+
+async function showPerson(db: Db, username: string) {
+  const { userId, displayName } = await findUser(db, username);
+  const folds = (await listFoldsOf(db, userId)).map(({ id, adminId, name }) => [
+    id,
+    adminId === userId ? 'admin' : 'member',
+    name,
+  ]);
+  const loans = (await listActiveLoansOf(db, userId)).map((loan) => [
+    loan.id,
+    loan.ownerId === userId ? 'lending' : 'borrowing',
+    loan.state,
+    `until ${loan.untilDate}`,
+    loan.itemName,
+  ]);
+  return [
+    displayName ?? 'No display name yet',
+    ...section('Folds', folds),
+    ...section('Active loans', loans),
+  ];
+}
 
 /** What runs beside the database: in the server if that has it open, and otherwise in the command. */
 const hostCommands = {
@@ -40,26 +70,9 @@ const hostCommands = {
     return [`${username} is now the admin of ${name}.`];
   }),
 
-  show: printing(async ({ system: { db } }, username) => {
-    const { userId, displayName } = await findUser(db, username);
-    const folds = (await listFoldsOf(db, userId)).map(({ id, adminId, name }) => [
-      id,
-      adminId === userId ? 'admin' : 'member',
-      name,
-    ]);
-    const loans = (await listActiveLoansOf(db, userId)).map((loan) => [
-      loan.id,
-      loan.ownerId === userId ? 'lending' : 'borrowing',
-      loan.state,
-      `until ${loan.untilDate}`,
-      loan.itemName,
-    ]);
-    return [
-      displayName ?? 'No display name yet',
-      ...section('Folds', folds),
-      ...section('Active loans', loans),
-    ];
-  }),
+  show: printing(({ system: { db } }, username?: string) =>
+    username === undefined ? showEveryone(db) : showPerson(db, username)
+  ),
 
   diagnostics: printing(async ({ system }) => {
     const reports = await listReports(system.db);

@@ -8,7 +8,9 @@ import { afterAll, expect, inject, onTestFinished, test } from 'vitest';
 import { runFolds, startFolds } from '../../test/command';
 import { overHttp, refreshTokens, signInOnPages } from '../../test/sign-in-pages';
 import { makeStorage } from '../../test/storage';
+import { readConfig } from '../platform/config';
 
+import { backUpTo, restoreFrom } from './host';
 import { answerHost, askServer } from './host-socket';
 
 const folder = await mkdtemp(path.join(tmpdir(), 'folds-test-'));
@@ -38,7 +40,11 @@ test('commands work while the server runs and after it is killed, and a backup r
 
   const file = path.join(folder, 'backup.tar.gz');
   const backup = await runFolds(settings, 'backup', file);
-  expect(backup).toMatchObject({ code: 0, message: expect.stringContaining('Backing up: 100%') });
+  expect(backup).toEqual({
+    code: 0,
+    message: expect.stringContaining('Backing up: 100%'),
+    output: `Saved 1 account and 0 photo files in ${file}.\n`,
+  });
 
   child.kill('SIGKILL');
   await once(child, 'exit');
@@ -60,6 +66,16 @@ test('a backup of a folder with no data is refused, and leaves no file', async (
     message: `There is no Folds data in ${empty}: give this command the server’s settings.\n`,
   });
   expect(await readdir(empty)).toEqual([]);
+});
+
+test.each([
+  [backUpTo, '', 'is a folder: name a file'],
+  [backUpTo, 'absent/b.tar.gz', 'b.tar.gz: no such file or directory.'],
+  [restoreFrom, 'absent.tar.gz', 'absent.tar.gz: no such file or directory.'],
+  [restoreFrom, '', ': it is a folder.'],
+])('a slip in the archive’s name is told in words (%#)', async (command, name, told) => {
+  const config = readConfig({ FOLDS_DATA_DIR: folder });
+  await expect(command(config, path.join(folder, name))).rejects.toThrow(told);
 });
 
 async function* echo(words) {

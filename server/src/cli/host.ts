@@ -3,12 +3,12 @@ import path from 'node:path';
 
 import { writeArchive } from '../backup/archive';
 import type { Entries } from '../backup/archive';
-import { asManifest, identify } from '../backup/contents';
+import { asManifest, countRows, identify } from '../backup/contents';
 import { restore } from '../backup/restore';
 import { systemClock as clock } from '../platform/clock';
 import type { Config } from '../platform/config';
 import { openDatabase } from '../platform/database/database';
-import { codeOf, HostError } from '../platform/errors';
+import { HostError, reasonOf } from '../platform/errors';
 import { openFiles } from '../platform/files/open-files';
 
 import { explainOpening } from './explain';
@@ -53,49 +53,64 @@ export async function print(config: Config, words: Words) {
   for await (const { content } of run(config, words)) console.log(content.toString());
 }
 
-/** Passes a backup's entries on, showing how far they have got and counting the photos' files. */
-async function* watched(label: string, entries: Entries, count = { photos: 0, missing: 0 }) {
+const emptyTally = () => ({ accounts: 0, photos: 0, missing: 0 });
+type Tally = ReturnType<typeof emptyTally>;
+
+const counted = (count: number, thing: string) => `${count} ${thing}${count === 1 ? '' : 's'}`;
+
+/** A host who has named the wrong folder or database can tell from these numbers. */
+const summary = ({ accounts, photos }: Tally) =>
+  `${counted(accounts, 'account')} and ${counted(photos, 'photo file')}`;
+
+/** Passes a backup's entries on, showing how far they have got and counting what they hold. */
+async function* watched(label: string, entries: Entries, tally = emptyTally()) {
   const show = progress(label);
   let [done, total] = [0, Infinity];
   for await (const entry of entries) {
     if (done === 0) total = 1 + (asManifest(entry)?.entries ?? Infinity);
-    const folder = identify(entry)?.folder;
-    if (folder === 'photos' || folder === 'missing') count[folder]++;
+    const held = identify(entry);
+    if (held?.table === 'credentials') tally.accounts += countRows(entry);
+    if (held?.folder === 'photos' || held?.folder === 'missing') tally[held.folder]++;
     yield entry;
     show(++done / total);
   }
 }
 
 export async function backUpTo(config: Config, file: string) {
-  const count = { photos: 0, missing: 0 };
-  if (existsSync(file)) throw new HostError(`${file} already exists: choose another name.`);
-  await writeArchive(file, watched('Backing up', run(config, ['backup']), count)).catch(
+  if (existsSync(file)) {
+    throw new HostError(
+      statSync(file).isDirectory()
+        ? `${file} is a folder: name a file, such as ${path.join(file, 'folds.tar.gz')}.`
+        : `${file} already exists: choose another name.`
+    );
+  }
+  const tally = emptyTally();
+  await writeArchive(file, watched('Backing up', run(config, ['backup']), tally)).catch(
     (error: unknown) => {
       if (!(error instanceof Error && 'syscall' in error)) throw error;
-      const code = codeOf(error);
-      const reason = code === 'ENOSPC' ? 'its disk is full' : code;
-      throw new HostError(`Folds cannot write ${file} (${reason}).`);
+      throw new HostError(`Folds cannot write ${file}: ${reasonOf(error)}.`);
     }
   );
-  console.log(`Saved the data and ${count.photos} photo files in ${file}.`);
-  if (count.missing > 0) {
+  console.log(`Saved ${summary(tally)} in ${file}.`);
+  if (tally.missing > 0) {
     throw new HostError(
-      `It lacks ${count.missing} photo files that were not in the store: check FOLDS_DATA_DIR and FOLDS_S3_*.`
+      `The store lacked ${counted(tally.missing, 'photo file')}: check FOLDS_DATA_DIR and FOLDS_S3_*.`
     );
   }
 }
 
 export async function restoreFrom(config: Config, file: string) {
-  const count = { photos: 0, missing: 0 };
+  const tally = emptyTally();
   requireOwner(config);
   const { createdAt } = await restore(config, file, (pass, entries) =>
-    watched(pass, entries, pass === 'Restoring' ? count : undefined)
+    watched(pass, entries, pass === 'Restoring' ? tally : undefined)
   ).catch((error: unknown) => {
     const explained = explainOpening(error, config);
     if (explained instanceof HostError) throw explained;
     throw new HostError(`The restore failed and was undone: ${(error as Error).message}`);
   });
-  console.log(`Restored the data of ${createdAt} and ${count.photos} photo files.`);
-  if (count.missing > 0) console.log(`The backup lacked ${count.missing} other photo files.`);
+  console.log(`Restored ${summary(tally)}, as they were at ${createdAt}.`);
+  if (tally.missing > 0)
+    console.log(`The backup lacked ${counted(tally.missing, 'other photo file')}.`);
   console.log('Start the server, or restart it if it is running.');
 }

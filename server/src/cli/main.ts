@@ -1,16 +1,19 @@
 import { Command } from 'commander';
 
-import { readConfig } from '../platform/config';
-import { HostError } from '../platform/errors';
+import { readConfig, unknownSettings } from '../platform/config';
 import { version } from '../platform/package';
 
 import type { Words } from './host-commands';
-import { printable } from './terminal';
+import { exitWith } from './terminal';
 
 const program = new Command('folds')
   .description('Lend things inside small private groups.')
   .version(version)
-  .showHelpAfterError('Run "folds --help" to see the commands.')
+  .showHelpAfterError()
+  .hook('preAction', () => {
+    for (const name of unknownSettings(process.env))
+      console.error(`${name} is ignored: "folds --help" lists the settings.`);
+  })
   .addHelpText(
     'after',
     `
@@ -30,6 +33,7 @@ Settings, from the environment:
 program
   .command('serve')
   .description('serve the API at / and the web app at /app')
+  .addHelpText('after', '\nSettings come from the environment, as in "PORT=9000 folds serve".')
   .action(async () => {
     const config = readConfig(process.env);
     const { serve } = await import('./serve');
@@ -54,7 +58,7 @@ program
 
 for (const [usage, description] of [
   ['reset-password <username>', 'print a one-time link for choosing a new password'],
-  ['show <username>', 'print the ids of a person’s Folds and active loans'],
+  ['show [username]', 'list the accounts, or one person’s Folds and active loans'],
   ['close-loan <id>', 'end a loan whose owner has vanished'],
   ['set-admin <fold-id> <username>', 'make a member the admin of a Fold'],
   ['diagnostics', 'list the crash and timing reports, newest first'],
@@ -66,10 +70,4 @@ for (const [usage, description] of [
   });
 }
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  if (!(error instanceof HostError)) throw error;
-  console.error(printable(error.message));
-  process.exit(1);
-}
+await program.parseAsync().catch(exitWith);

@@ -2,13 +2,18 @@ import { once } from 'node:events';
 import net from 'node:net';
 import { text } from 'node:stream/consumers';
 
-import { afterAll, expect, inject, onTestFinished, test } from 'vitest';
+import { afterAll, expect, inject, onTestFinished, test, vi } from 'vitest';
 
 import { runFolds, startFolds } from '../../test/command';
 import { makeStorage, onPostgres } from '../../test/storage';
+import { systemClock } from '../platform/clock';
 import { readConfig } from '../platform/config';
+import { openDatabase } from '../platform/database/database';
 import { openPool } from '../platform/database/pool';
 import { packagePath } from '../platform/package';
+
+import { explainOpening } from './explain';
+import { announce } from './serve';
 
 const storage = await makeStorage(inject('template'));
 afterAll(storage.remove);
@@ -28,9 +33,13 @@ async function heldPort() {
   return String(holder.address().port);
 }
 
-test('it says where it is, and finishes a request under way before it stops', async () => {
-  const { child, origin, output } = await startFolds(storage.settings);
+test('it says where it is and what it ignores, and finishes a request before it stops', async () => {
+  const { child, origin, output } = await startFolds({
+    ...storage.settings,
+    FOLDS_SIGN_UP: 'invite',
+  });
   expect(output).toContain(storage.settings.FOLDS_DATA_DIR);
+  expect(output).toContain('FOLDS_SIGN_UP is ignored');
 
   const socket = net.connect(Number(new URL(origin).port), '127.0.0.1');
   socket.write(
@@ -64,6 +73,21 @@ test('a database that does not answer is named, and its password is not', async 
   const message = await refusal({ DATABASE_URL });
   expect(message).toContain('cannot use the database in DATABASE_URL');
   expect(message).not.toContain('hunter2');
+});
+
+test('a database password with a # in it is explained', async () => {
+  const config = readConfig({
+    DATABASE_URL: `postgres://folds:a#b@127.0.0.1:${await heldPort()}/folds`,
+  });
+  const error = await openDatabase(config, systemClock).catch((thrown) => thrown);
+  expect(explainOpening(error, config).message).toContain('write # as %23');
+});
+
+test('listening to the network with no public address is called a dead end', () => {
+  const log = vi.spyOn(console, 'log').mockImplementation(() => {});
+  onTestFinished(() => log.mockRestore());
+  announce(readConfig({ HOST: '0.0.0.0' }), 'http://127.0.0.1:8787');
+  expect(log).toHaveBeenCalledWith(expect.stringContaining('set FOLDS_PUBLIC_URL'));
 });
 
 test('a photo store that does not answer is named', async () => {

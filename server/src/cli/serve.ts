@@ -1,6 +1,7 @@
 import { isIPv6 } from 'node:net';
 import type { AddressInfo } from 'node:net';
 
+import { isLoopback } from '../platform/config';
 import type { Config } from '../platform/config';
 import { startJobs } from '../platform/scheduler';
 import { createServer } from '../server';
@@ -21,8 +22,20 @@ function localUrl(host: string, port: number) {
 const stopSignal = () =>
   new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 
+export function announce({ dataDir, host, publicUrl }: Config, origin: string) {
+  console.log(`Data folder: ${dataDir}`);
+  if (!publicUrl && !isLoopback(host)) {
+    console.log('Other devices can sign in only at an HTTPS address: set FOLDS_PUBLIC_URL to it.');
+  }
+  console.log(`Folds is ready at ${origin}/app`);
+  if (publicUrl) console.log(`People reach it at ${publicUrl}/app`);
+}
+
 /** Serves until SIGINT or SIGTERM, then lets requests and jobs finish and closes the database. */
-export async function serve(config: Config) {
+export async function serve(
+  config: Config,
+  onReady: (config: Config, origin: string) => void | Promise<void> = announce
+) {
   const { app, jobs, context } = await createServer(config).catch((error: unknown) => {
     throw explainOpening(error, config);
   });
@@ -40,10 +53,7 @@ export async function serve(config: Config) {
   });
   const stopJobs = startJobs(jobs, context, app.log);
 
-  console.log(`Data folder: ${config.dataDir}`);
-  console.log(`Folds is ready at ${localUrl(config.host, port)}/app`);
-  if (config.publicUrl) console.log(`People reach it at ${config.publicUrl}/app`);
-
+  await onReady(config, localUrl(config.host, port));
   await stopped;
   setInterval(() => app.server.closeIdleConnections(), 100).unref();
   setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();

@@ -1,8 +1,17 @@
+import { HostError } from '../platform/errors';
+
 /** Control characters, line separators, and the marks that reorder text. */
 const UNPRINTABLE = /[\p{Control}\p{Bidi_Control}\u2028\u2029]/gu;
 
 /** One line in which nothing that a person typed can steer the host's terminal. */
 export const printable = (line: string) => line.replace(UNPRINTABLE, '\ufffd');
+
+/** What the host can put right gets its one sentence, and anything else its stack trace. */
+export function exitWith(error: unknown): never {
+  if (!(error instanceof HostError)) throw error;
+  console.error(printable(error.message));
+  process.exit(1);
+}
 
 /** Rows as lines whose columns line up. */
 export function aligned(rows: string[][]): string[] {

@@ -19,6 +19,7 @@ test.each([
 test.each([
   ['PORT', 'eighty', 'must be a number from 0 to 65535'],
   ['PORT', '70000.5', 'must be a number from 0 to 65535'],
+  ['FOLDS_DATA_DIR', '~/folds', 'must spell out the home folder, in place of ~'],
   ['DATABASE_URL', 'mysql://user:secret@db.example', 'must start with postgres://'],
   ['FOLDS_PUBLIC_URL', 'folds.example.org', 'must be an address such as https://folds.example.org'],
   ['FOLDS_PUBLIC_URL', 'http://folds.example.org', 'must be HTTPS, because passwords cross it'],

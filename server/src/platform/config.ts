@@ -5,7 +5,8 @@ import { z } from 'zod';
 
 import { HostError } from './errors';
 
-const isLoopback = (hostname: string) => /^(localhost|127(\.\d+){3}|\[?::1\]?)$/.test(hostname);
+export const isLoopback = (hostname: string) =>
+  /^(localhost|127(\.\d+){3}|\[?::1\]?)$/.test(hostname);
 
 const publicUrl = z
   .url({ protocol: /^https?$/, error: 'must be an address such as https://folds.example.org' })
@@ -39,7 +40,10 @@ const settings = z.object({
     .min(0, portMessage)
     .max(65535, portMessage)
     .default(8787),
-  FOLDS_DATA_DIR: z.string().default(envPaths('folds', { suffix: '' }).data),
+  FOLDS_DATA_DIR: z
+    .string()
+    .regex(/^[^~]/, 'must spell out the home folder, in place of ~')
+    .default(envPaths('folds', { suffix: '' }).data),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -91,6 +95,12 @@ function readS3(environment: NodeJS.ProcessEnv) {
     region: data.FOLDS_S3_REGION,
   };
 }
+
+/** Names that look like settings and are not, since a misspelt one would pass unnoticed. */
+export const unknownSettings = (environment: NodeJS.ProcessEnv) =>
+  Object.keys(environment).filter(
+    (name) => name.startsWith('FOLDS_') && !(name in settings.shape || name in s3Settings.shape)
+  );
 
 /** Checks the settings once, at boot. */
 export function readConfig(environment: NodeJS.ProcessEnv) {

@@ -1,3 +1,5 @@
+import { getSystemErrorMap } from 'node:util';
+
 import type { ErrorCode } from '@folds/contract';
 
 /** A refusal that the caller is meant to read. `details` join the error's body. */
@@ -28,6 +30,12 @@ export class HostError extends Error {}
 /** The code of a system or database error, such as `ENOENT` or `23505`. */
 export const codeOf = (error: unknown): string | undefined =>
   error instanceof Error && 'code' in error ? String(error.code) : undefined;
+
+/** The system's own words for a failed call, such as "no such file or directory". */
+export function reasonOf(error: Error & { code?: unknown; errno?: number }): string {
+  if (error.code === 'EISDIR') return 'it is a folder';
+  return getSystemErrorMap().get(error.errno ?? 0)?.[1] ?? error.message;
+}
 
 /** What may be logged of an error. Its message is left out because it can quote users' text. */
 export function loggable(error: unknown) {

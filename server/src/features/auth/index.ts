@@ -15,7 +15,7 @@ import { loadKeys } from './secrets';
 import { createSessions, signOut } from './sessions';
 import { serveTokens } from './token-route';
 
-export { findUser } from './lookup';
+export { findUser, listUsers } from './lookup';
 export { createResetLink } from './passwords';
 
 /** Serves the routes that need no sign-in, and returns the check that guards all the others. */

@@ -16,7 +16,7 @@ function lock(dataDir: string): number {
   const descriptor = fs.openSync(path.join(dataDir, 'lock'), 'a');
   if (tryLock(descriptor)) return descriptor;
   fs.closeSync(descriptor);
-  throw new HostError(`Another Folds server is already using ${dataDir}.`);
+  throw new HostError(`Another Folds server is already using ${dataDir}: stop it first.`);
 }
 
 function checkVersion(folder: string) {
