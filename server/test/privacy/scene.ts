@@ -1,6 +1,6 @@
 import { uploadPhoto } from '../photos';
-import { dayIn, foldOf, itemIn, loanAt, on, onMember } from '../scenes';
-import type { World } from '../world';
+import { admit, dayIn, foldOf, itemIn, loanAt, on, onMember } from '../scenes';
+import type { TestPerson, World } from '../world';
 
 /** One Fold with one of everything in it. The member borrows the owner's drill and claims a tent. */
 export async function oneOfEverything(world: World) {
@@ -37,4 +37,32 @@ export async function oneOfEverything(world: World) {
   await admin.call('removeMember', onMember(fold, removed));
   const people = { owner, member, admin, removed, stranger };
   return { people, fold, item, tent, loan, incident, trip, device };
+}
+
+/** A stranger to `fold` and someone who was removed from it, each with records of their own. */
+export async function twoOutsiders(world: World, admin: TestPerson, fold: { id: string }) {
+  const [stranger, removed] = [await world.person('Stranger'), await world.person('Removed')];
+  await admit(admin, fold, removed);
+  await admin.call('removeMember', onMember(fold, removed));
+
+  async function settle(person: TestPerson, friend: TestPerson) {
+    const home = await foldOf(person, [friend]);
+    const [offered, borrowed] = [await itemIn(person, [home]), await itemIn(friend, [home])];
+    await person.call('startPassAlong', { ...on(offered), body: { foldId: home.id } });
+    await friend.call('claimItem', on(offered));
+    const lending = { world, owner: friend, borrower: person, fold: home, item: borrowed };
+    const dates = { startDate: dayIn(world, 1), endDate: dayIn(world, 2) };
+    const own = {
+      fold: home.id,
+      person: friend.id,
+      item: offered.id,
+      photo: offered.photoPath,
+      loan: (await loanAt('returned', lending)).id,
+      trip: (await person.call('createTrip', { body: { name: 'Hills', ...dates } })).id,
+      alert: (await person.call('listNotifications')).data[0].id,
+      device: (await person.call('registerDevice', { body: { token: 'a', platform: 'ios' } })).id,
+    };
+    return { person, own };
+  }
+  return [await settle(stranger, removed), await settle(removed, stranger)];
 }
