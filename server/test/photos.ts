@@ -22,6 +22,8 @@ export const photos = {
   avif: () => picture().avif({ effort: 0 }).toBuffer(),
   /** `picture(96, 64)` in Display P3, as phones save it, put through libheif's `heif-enc`. */
   heic: () => readFile(new URL('fixtures/wide-gamut.heic', import.meta.url)),
+  /** `picture(96, 64)` on its side. Like a phone's, it states the turn twice: in a box and in Exif. */
+  sidewaysHeic: () => readFile(new URL('fixtures/sideways.heic', import.meta.url)),
   cmyk: () => picture().toColourspace('cmyk').withIccProfile('cmyk').jpeg().toBuffer(),
   wideGamut: () => picture().withIccProfile('p3').jpeg().toBuffer(),
   sixteenBit: () => picture().toColourspace('rgb16').png().toBuffer(),
