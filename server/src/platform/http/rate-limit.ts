@@ -1,4 +1,4 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 
 import { MINUTE } from '../clock';
@@ -8,6 +8,11 @@ import { ApiError } from '../errors';
 export async function limitRate(app: FastifyInstance, perMinute: number) {
   await app.register(rateLimit, {
     global: false,
+    keyGenerator({ ip }) {
+      // A connection that has already been reset has no address, and nobody to answer.
+      if (!ip) throw new ApiError('invalid_input', 'This request could not be read.');
+      return normalizeIP(ip);
+    },
     max: perMinute,
     timeWindow: MINUTE,
     addHeadersOnExceeding: {
