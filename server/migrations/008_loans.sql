@@ -24,8 +24,10 @@ create table loans (
   care_note text,
   fold_name text,
 
-  -- Kept by `schedule_loan`, in the borrower's zone. `ends_at` is the midnight after the until-date.
+  -- Kept by `schedule_loan`, in the borrower's zone. The first two are the midnights after
+  -- `until_date` and `extension_date`.
   ends_at timestamptz not null,
+  extension_ends_at timestamptz,
   remind_at timestamptz,
   reminded_on date,
   overdue_reminders int not null default 0,
@@ -126,13 +128,15 @@ declare
   end;
 begin
   new.ends_at := (new.until_date + 1)::timestamp at time zone zone;
+  new.extension_ends_at := (new.extension_date + 1)::timestamp at time zone zone;
   -- A reminder that has fallen due waits for the job, which clears it.
   if new.remind_at is null or new.remind_at > app_now() or new.state <> 'handed_off' then
     new.remind_at := (reminder_day + time '09:00') at time zone zone;
   end if;
   return new;
 end $$;
-create trigger schedule_loan before insert or update of state, until_date, reminded_on on loans
+create trigger schedule_loan
+before insert or update of state, until_date, extension_date, reminded_on on loans
 for each row execute function schedule_loan();
 
 create function reschedule_loans() returns trigger

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { NeededAction } from '@folds/contract';
 
 import { optionalPersonIn } from '../../platform/database/person';
-import { isOverdue, myRole } from '../loans/detail';
+import { isOverdue, myRole, pendingExtension } from '../loans/detail';
 
 const partner = sql`case when owner_id = (select me()) then borrower_id else owner_id end`;
 
@@ -12,7 +12,7 @@ const onLoans = sql`
     case
       when state = 'requested' and ${myRole} = 'owner' then 'request'
       when state = 'returning' and ${myRole} = 'owner' then 'return'
-      when extension_date is not null and ${myRole} = 'owner' then 'extension'
+      when ${pendingExtension} is not null and ${myRole} = 'owner' then 'extension'
       when ${isOverdue} then 'overdue'
       when state = 'accepted'
         and not case ${myRole} when 'owner' then owner_confirmed else borrower_confirmed end then 'handoff'

@@ -15,6 +15,10 @@ import { actionsOn, obstacleTo } from './rules';
 export const myRole = sql<LoanRole>`case when owner_id = (select me()) then 'owner' else 'borrower' end`;
 export const isOverdue = sql<boolean>`(state = 'handed_off' and ends_at <= (select app_now()))`;
 
+/** A later date that nobody answered lapses once it has itself passed. */
+export const pendingExtension = sql<string | null>`
+  case when extension_ends_at > (select app_now()) then extension_date end`;
+
 /** An agreed incident reads as closed from its closing time, even before the job has run. */
 export const incidentState = sql`case when closes_at <= (select app_now()) then 'closed' else incidents.state end`;
 
@@ -38,13 +42,14 @@ export const selectLoans = (db: Db) =>
   db
     .selectFrom('loans')
     .select(['id', 'itemId', 'ownerId', 'borrowerId', 'foldId', 'fromDate', 'untilDate', 'message'])
-    .select(['state', 'ownerConfirmed', 'borrowerConfirmed', 'extensionDate', 'askedBackAt'])
+    .select(['state', 'ownerConfirmed', 'borrowerConfirmed', 'askedBackAt'])
     .select(['itemName', 'itemPhotoPath', 'careNote', 'foldName', 'createdAt', 'updatedAt'])
     .select([
       personIn('loans.ownerId').as('owner'),
       personIn('loans.borrowerId').as('borrower'),
       myRole.as('role'),
       isOverdue.as('overdue'),
+      pendingExtension.as('extensionDate'),
       lost.as('lost'),
       latestIncident.as('incident'),
       canCloseAsLost.as('canCloseAsLost'),

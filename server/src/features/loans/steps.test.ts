@@ -148,6 +148,22 @@ test('an unanswered extension lapses when the item sets off', async () => {
   expect((await scene.borrower.call('startReturn', on(loan))).extensionDate).toBeNull();
 });
 
+test('an unanswered extension lapses with its own date, and another can be asked for', async () => {
+  const scene = await street(world);
+  const { owner, borrower } = scene;
+  const loan = await loanAt('handed_off', scene);
+  const untilDate = dayIn(world, 5);
+  await borrower.call('askExtension', sending(loan, { untilDate }));
+  world.clock.set(`${untilDate}T23:00Z`);
+  expect((await owner.call('getLoan', on(loan))).extensionDate).toBe(untilDate);
+
+  world.clock.advance(2 * HOUR);
+  expect((await owner.attempt('acceptExtension', on(loan))).status).toBe(409);
+  expect((await owner.call('getHome')).actionNeeded).toMatchObject([{ kind: 'overdue' }]);
+  await borrower.call('askExtension', sending(loan, { untilDate: dayIn(world, 1) }));
+  expect((await owner.call('acceptExtension', on(loan))).overdue).toBe(false);
+});
+
 test('the owner can ask for the item back once a day', async () => {
   const scene = await street(world);
   const loan = await loanAt('handed_off', scene);
@@ -194,6 +210,12 @@ test('closing as lost needs a lost incident, archives the item and ends its requ
   expect((await owner.call('getLoan', on(loan))).canCloseAsLost).toBe(true);
 
   expect((await close()).body).toMatchObject({ state: 'returned', lost: true });
+  expect((await borrower.call('getLoan', on(loan))).events.slice(-3)).toMatchObject([
+    { kind: 'handed_off' },
+    { kind: 'returning', actorId: owner.id },
+    { kind: 'closed_lost', actorId: owner.id },
+  ]);
+  expect((await alertKinds(borrower)).slice(2)).toEqual(['loan_closed_lost', 'loan_out_of_sight']);
   expect((await owner.call('getItem', on(scene.item))).status).toBe('archived');
   expect((await borrower.call('getLoan', on(next))).state).toBe('cancelled');
 });

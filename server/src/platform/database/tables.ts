@@ -179,6 +179,7 @@ export interface Tables {
     careNote: string | null;
     foldName: string | null;
     endsAt: GeneratedTimestamp;
+    extensionEndsAt: Timestamp | null;
     remindAt: Timestamp | null;
     remindedOn: CalendarDate | null;
     overdueReminders: Generated<number>;
