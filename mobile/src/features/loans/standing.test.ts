@@ -134,8 +134,8 @@ describe('the timeline', () => {
       event('returning', 'ada'),
       event('closed_lost', 'ada'),
     ];
-    expect(stages({ state: 'returned', events })[3]).toEqual([
-      'done',
+    expect(stages({ state: 'returned', lost: true, events })[3]).toEqual([
+      'stopped',
       'Ada closed the loan as lost',
     ]);
   });

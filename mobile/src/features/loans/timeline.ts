@@ -85,7 +85,8 @@ export function timelineOf(loan: Loan): Stage[] {
   lines[reached]?.push(...awaited(loan));
 
   return titles.map((title, index) => {
-    const here = lastStage[loan.state] ?? 'current';
+    // A lost item's loan ends as returned, but nothing came back.
+    const here = loan.lost ? 'stopped' : (lastStage[loan.state] ?? 'current');
     const progress = index < reached ? 'done' : index > reached ? 'ahead' : here;
     return { title, progress, lines: lines[index] ?? [] };
   });
