@@ -16,12 +16,18 @@ export const acceptUploads = (scope: FastifyInstance) =>
     limits: { fileSize: limits.photoBytes, files: 1, fields: 10, fieldSize: 1024 },
   });
 
+/** The most that an upload can bring, judged by its headers before any of it is read. */
+export function expectedBytes(request: FastifyRequest): number {
+  if (!request.isMultipart()) throw refusals.noFile();
+  const stated = Number(request.headers['content-length'] ?? limits.photoBytes);
+  if (stated > limits.photoBytes + ENVELOPE_BYTES) throw refusals.tooManyBytes();
+  return stated;
+}
+
 /** The bytes of the request's `file` field. Its name and declared type are never looked at. */
 export async function receiveFile(request: FastifyRequest): Promise<Buffer> {
-  if (!request.isMultipart()) throw refusals.noFile();
-  if (Number(request.headers['content-length']) > limits.photoBytes + ENVELOPE_BYTES) {
-    throw refusals.tooManyBytes();
-  }
+  // The parser would wait for ever on a request that has already closed.
+  if (request.raw.destroyed) throw refusals.interrupted();
   const interrupted = () => Promise.reject(refusals.interrupted());
   const part = await request.file().catch(interrupted);
   if (!part) throw refusals.noFile();

@@ -2,7 +2,7 @@ import { limits } from '@folds/contract';
 
 import { ApiError, invalidField } from '../../platform/errors';
 
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 const notAPhoto = (cause: string) =>
   new ApiError('unsupported_type', `${cause} Choose a JPEG, PNG, WebP, AVIF or HEIC photo.`);
@@ -19,6 +19,9 @@ export const refusals = {
     new ApiError('too_large', `This photo is over ${limits.photoBytes / MEGABYTE} MB.`),
   tooManyPixels: () =>
     new ApiError('too_large', `This photo is over ${limits.photoPixels / 1e6} megapixels.`),
+  tooManyAtOnce: () =>
+    new ApiError('too_often', 'You are sending too many photos at once. Let some finish first.'),
+  busy: () => new ApiError('unavailable', 'The server is busy with photos. Try again shortly.'),
   noRoom: () =>
     new ApiError(
       'limit_reached',

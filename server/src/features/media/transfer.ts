@@ -8,21 +8,28 @@ import type { Steps } from '../../platform/http/router';
 
 import { photoFormats, photoKey, photoPathOf, photoSizes } from './photo-files';
 import { canSeePhoto, recordPhoto, requireRoom } from './photos';
-import { receiveFile } from './receive';
+import { expectedBytes, receiveFile } from './receive';
 import { render } from './render';
+import type { WaitingRoom } from './waiting-room';
 
 /**
  * The row comes before the files, so the sweep finds whatever a crash leaves behind. The answer
  * comes after them, so nobody learns the path of a photo that is not stored.
  */
-export async function uploadPhoto({ request, read, change }: Steps, files: FileStore) {
+export async function uploadPhoto(
+  { request, read, change }: Steps,
+  files: FileStore,
+  room: WaitingRoom
+) {
   // This also turns away a session that has ended, before any work is done for it.
   await read((caller) => requireRoom(caller, 0));
-  const file = await receiveFile(request);
-  const renditions = await render(file);
+  const renditions = await room(request.signedIn.userId, expectedBytes(request), async () => {
+    const file = await receiveFile(request);
+    // An Idempotency-Key is bound to the request's body, and the file's hash stands for that.
+    request.body = createHash('sha256').update(file).digest('base64url');
+    return render(file);
+  });
 
-  // An Idempotency-Key is bound to the request's body, and the file's hash stands for that.
-  request.body = createHash('sha256').update(file).digest('base64url');
   const newPath = photoPathOf(randomUUID());
   const bytes = renditions.full.length + renditions.thumb.length;
   const { path } = await change((caller) => recordPhoto(caller, newPath, bytes));

@@ -1,0 +1,99 @@
+import { once } from 'node:events';
+import { request as httpRequest } from 'node:http';
+import { setTimeout as pause } from 'node:timers/promises';
+
+import sharp from 'sharp';
+import { expect, test, vi } from 'vitest';
+
+import { limits } from '@folds/contract';
+
+import { photos, picture, sendFile } from '../../../test/photos';
+import { crowd } from '../../../test/scenes';
+import { startWorld } from '../../../test/world';
+
+import { render } from './render';
+import { createWaitingRoom, ROOM_BYTES, SHARE_BYTES } from './waiting-room';
+
+vi.mock('./render', { spy: true });
+
+const world = await startWorld();
+const [ada, ben] = await crowd(world, 2);
+const photo = await photos.jpeg();
+
+test('a full room refuses at once, and has space again when a stay ends, even badly', async () => {
+  const room = createWaitingRoom();
+  let fail;
+  const stay = new Promise((_, reject) => (fail = reject));
+  const stays = Array.from({ length: ROOM_BYTES / SHARE_BYTES }, (_, user) =>
+    room(`user ${user}`, SHARE_BYTES, () => stay)
+  );
+  const enter = (user) => room(user, 1, async () => 'in').catch(({ code }) => code);
+  expect([await enter('user 0'), await enter('another')]).toEqual(['too_often', 'unavailable']);
+
+  fail(new Error('Damaged'));
+  await Promise.allSettled(stays);
+  expect([await enter('user 0'), await enter('another')]).toEqual(['in', 'in']);
+});
+
+test('uploads that wait to be decoded use up their sender’s share, and hold up nobody', async () => {
+  let decode;
+  const decoding = new Promise((resolve) => (decode = resolve));
+  const largest = Buffer.concat([photo], limits.photoBytes);
+  const fitting = Math.floor(SHARE_BYTES / limits.photoBytes);
+  const waiting = Array.from({ length: fitting }, () => {
+    vi.mocked(render).mockImplementationOnce(() => decoding.then(() => render(photo)));
+    return sendFile(ada, largest);
+  });
+  await vi.waitUntil(() => vi.mocked(render).mock.calls.length === fitting, 60_000);
+
+  expect((await sendFile(ada, largest)).status).toBe(429);
+  expect((await sendFile(ben, photo)).status).toBe(201);
+  await ada.call('createFold', { body: { name: 'Meanwhile', kind: 'other' } });
+
+  decode();
+  expect((await Promise.all(waiting)).map(({ status }) => status)).toEqual([201, 201]);
+  expect((await sendFile(ada, largest)).status).toBe(201);
+});
+
+test('an upload that is cut off gives its room back', async () => {
+  const { app } = world.server;
+  const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+  const { authorization } = (await ada.inject({ url: '/me' })).raw.req.headers;
+  const headers = {
+    authorization,
+    'content-type': 'multipart/form-data; boundary=edge',
+    'content-length': limits.photoBytes,
+  };
+  // Some end before the server starts to read them, and some after.
+  for (const waitsForServer of [false, false, false, true, true, true]) {
+    const upload = httpRequest(`${origin}/media`, { method: 'POST', headers });
+    upload.on('error', () => {});
+    upload.write('--edge\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\nab');
+    const [arrived] = await once(app.server, 'request');
+    expect(arrived.socket.remoteAddress).toBe('127.0.0.1');
+    if (waitsForServer) await vi.waitUntil(() => arrived.readableDidRead, 60_000);
+    arrived.socket.destroy();
+    await new Promise((resolve) => arrived.once('close', resolve));
+    await ada.call('getMe');
+  }
+  const send = async () => (await sendFile(ada, Buffer.concat([photo], limits.photoBytes))).status;
+  await expect.poll(send).toBe(201);
+});
+
+test('requests are answered while photos decode, which leaves threads for other work', async () => {
+  const large = await picture(6000, 4000).png({ compressionLevel: 1 }).toBuffer();
+  let uploading = true;
+  const uploads = Promise.all(Array.from({ length: 6 }, () => sendFile(ada, large)));
+  void uploads.finally(() => (uploading = false));
+
+  const decodesAtEachAnswer = [];
+  while (uploading) {
+    await pause(5);
+    await ben.call('getMe');
+    decodesAtEachAnswer.push(sharp.counters().process);
+  }
+  const nodeThreads = 4;
+  expect(Math.max(...decodesAtEachAnswer)).toBeGreaterThan(0);
+  expect(Math.max(...decodesAtEachAnswer)).toBeLessThan(nodeThreads);
+  expect((await uploads).map(({ status }) => status)).toEqual(Array(6).fill(201));
+});
