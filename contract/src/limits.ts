@@ -19,6 +19,8 @@ export const limits = {
   inviteCodeLength: 8,
   foldsPerAccount: 50,
   itemsPerAccount: 5000,
+  /** One more pushes out the device that has been idle longest. */
+  devicesPerAccount: 20,
 
   photoBytes: 25 * 1024 * 1024,
   photoPixels: 100_000_000,
@@ -27,6 +29,8 @@ export const limits = {
   photoBytesPerAccount: 2 * 1024 * 1024 * 1024,
   incidentPhotos: 4,
   incidentDays: 7,
+  /** For each party, since an incident is read whole. */
+  incidentComments: 100,
 
   pageSize: 50,
   maxPageSize: 100,

@@ -43,14 +43,13 @@ for each row execute function track_photo('avatar_path');
 create policy avatars on media for select
 using (exists (select from users where avatar_path = media.path));
 
--- How much the caller has stored. Their other uploads wait until this transaction ends.
-create function lock_photo_bytes() returns bigint
-language plpgsql security definer set search_path = public, pg_temp as $$
+-- How much the caller has stored, counting the uploads that they can no longer see.
+create function my_photo_bytes() returns bigint
+language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
-  perform pg_advisory_xact_lock(hashtextextended('photos of ' || me(), 0));
   return (select coalesce(sum(bytes), 0) from media where uploader_id = me());
 end $$;
-grant execute on function lock_photo_bytes to folds_member;
+grant execute on function my_photo_bytes to folds_member;
 
 -- A deleted account's uploads are all due at once. Those that others still use will stay.
 create function release_uploads() returns trigger

@@ -8,6 +8,7 @@ import type { Fold } from '@folds/contract';
 import type { Caller } from '../../platform/database/gateway';
 import type { Db } from '../../platform/database/kysely';
 import { me } from '../../platform/database/person';
+import { lockQuotas } from '../../platform/database/quotas';
 import { statement } from '../../platform/database/statement';
 import type { Param } from '../../platform/database/statement';
 import { ApiError, forbidden, found } from '../../platform/errors';
@@ -65,8 +66,7 @@ export const holdMyFolds = ({ db }: Caller) => sql`select hold_my_folds()`.execu
 
 /** Runs `enter`, which makes the caller a member and names the Fold, unless it is one too many. */
 export async function enterFold(caller: Caller, enter: () => Promise<string>): Promise<Fold> {
-  // One at a time for each person, or entries made at once would not count each other.
-  await sql`select from users where id = me() for no key update`.execute(caller.db);
+  await lockQuotas(caller);
   const id = await enter();
   const { count } = await caller.db
     .selectNoFrom(sql<number>`cardinality(my_folds())`.as('count'))

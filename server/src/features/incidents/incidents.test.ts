@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
+import { limits } from '@folds/contract';
+
 import { asMember } from '../../../test/as-member';
 import { fetchPhoto, uploadPhoto } from '../../../test/photos';
 import { admit, alertKinds, loanAt, on, street } from '../../../test/scenes';
@@ -143,6 +145,16 @@ test('both parties comment, in order and as typed', async () => {
     { author: { displayName: 'Ben' }, body: 'Yes.' },
   ]);
   expect(await news(borrower)).toEqual(['incident_commented']);
+});
+
+test('each party has so many comments, even if they are sent at once', async () => {
+  const { owner, borrower, incident } = await damaged();
+  const allButOne = sql`insert into incident_comments (incident_id, body)
+    select ${incident.id}, 'Again' from generate_series(2, ${limits.incidentComments})`;
+  await asMember(world, owner, allButOne);
+  const answers = await Promise.all([1, 2, 3].map(() => say(owner, incident)));
+  expect(answers.map(({ status }) => status).sort()).toEqual([201, 409, 409]);
+  expect((await say(borrower, incident)).status).toBe(201);
 });
 
 test('a loan has one unresolved incident at a time, and can still complete', async () => {

@@ -1,10 +1,11 @@
 import type { Updateable } from 'kysely';
 
+import { limits } from '@folds/contract';
 import type { Resolution } from '@folds/contract';
 
 import type { Caller } from '../../platform/database/gateway';
 import type { Tables } from '../../platform/database/tables';
-import { conflict } from '../../platform/errors';
+import { ApiError, conflict } from '../../platform/errors';
 
 import { getIncident, lockIncident } from './detail';
 import { requireIncidentAction } from './rules';
@@ -16,7 +17,13 @@ async function record(caller: Caller, id: string, changes: Updateable<Tables['in
 }
 
 export async function comment(caller: Caller, id: string, body: string) {
-  requireIncidentAction(await lockIncident(caller, id), 'comments');
+  const incident = await lockIncident(caller, id);
+  requireIncidentAction(incident, 'comments');
+  const mine = incident.comments.filter(({ authorId }) => authorId === caller.userId);
+  if (mine.length >= limits.incidentComments) {
+    const message = `You can write at most ${limits.incidentComments} comments on an incident.`;
+    throw new ApiError('limit_reached', message);
+  }
   await caller.db.insertInto('incidentComments').values({ incidentId: id, body }).execute();
   return getIncident(caller, id);
 }

@@ -75,8 +75,8 @@ describe('listing', async () => {
   });
 });
 
-test('an account holds only so many items', async () => {
-  const { owner, fold, item } = await street(world);
+test('an account holds only so many items, even if they come at once or as gifts', async () => {
+  const { owner, borrower, fold, item } = await street(world);
   // Listing thousands one by one would take minutes.
   await world.db.transaction().execute(async (db) => {
     await sql`select set_config('folds.user_id', ${owner.id}, true)`.execute(db);
@@ -87,7 +87,20 @@ test('an account holds only so many items', async () => {
     );
   });
 
-  await itemIn(owner, [fold], 'The last');
+  const gift = await itemIn(borrower, [fold], 'Tent');
+  await borrower.call('startPassAlong', { ...on(gift), body: { foldId: fold.id } });
+  await owner.call('claimItem', on(gift));
+  await borrower.call('chooseClaimant', { ...on(gift), body: { claimantId: owner.id } });
+  await borrower.call('confirmPassAlong', on(gift));
+
+  const foldIds = [fold.id];
+  const listings = [];
+  while (listings.length < 4) listings.push({ name: 'Last', photoPath: await uploadPhoto(owner) });
+  const answers = await Promise.all([
+    ...listings.map((listing) => owner.attempt('createItem', { body: { ...listing, foldIds } })),
+    owner.attempt('confirmPassAlong', { ...on(gift), body: { foldIds } }),
+  ]);
+  expect(answers.flatMap(({ body }) => body.code ?? [])).toEqual(Array(4).fill('limit_reached'));
   await expect(itemIn(owner, [fold], 'One too many')).rejects.toThrow('at most 5000 items');
   await owner.call('deleteItem', on(item));
   await itemIn(owner, [fold], 'In its place');

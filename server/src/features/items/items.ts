@@ -2,6 +2,7 @@ import { limits } from '@folds/contract';
 import type { Api, InputOf } from '@folds/contract';
 
 import type { Caller } from '../../platform/database/gateway';
+import { lockQuotas } from '../../platform/database/quotas';
 import { ApiError } from '../../platform/errors';
 import { holdMyFolds } from '../folds/folds';
 
@@ -12,6 +13,7 @@ import { searchable } from './search';
 
 type ItemFields = InputOf<Api['createItem']>['body'];
 
+/** The count holds only after `lockQuotas`. */
 export async function requireRoomForAnItem({ db, userId }: Caller) {
   const lastAllowed = await db
     .selectFrom('items')
@@ -30,6 +32,7 @@ export async function createItem(
   caller: Caller,
   { name, photoPath, careNote, foldIds }: ItemFields
 ) {
+  await lockQuotas(caller);
   await requireMyFolds(caller, foldIds);
   await requireRoomForAnItem(caller);
   const { id } = await caller.db

@@ -3,20 +3,22 @@ import { sql } from 'kysely';
 import { limits } from '@folds/contract';
 
 import type { Caller } from '../../platform/database/gateway';
+import { lockQuotas } from '../../platform/database/quotas';
 import { statement } from '../../platform/database/statement';
 import type { Param } from '../../platform/database/statement';
 
 import { refusals } from './refusals';
 
-/** Refuses unless the caller may store `bytes` more. It holds until their transaction ends. */
+/** Refuses unless the caller may store `bytes` more. */
 export async function requireRoom({ db }: Caller, bytes: number) {
   const { used } = await db
-    .selectNoFrom(sql<number>`lock_photo_bytes()`.as('used'))
+    .selectNoFrom(sql<number>`my_photo_bytes()`.as('used'))
     .executeTakeFirstOrThrow();
   if (used + bytes > limits.photoBytesPerAccount) throw refusals.noRoom();
 }
 
 export async function recordPhoto(caller: Caller, path: string, bytes: number) {
+  await lockQuotas(caller);
   await requireRoom(caller, bytes);
   await caller.db.insertInto('media').values({ path, bytes }).execute();
   return { path };

@@ -5,6 +5,7 @@ import type { Alert, Api, InputOf } from '@folds/contract';
 
 import { DAY, later } from '../../platform/clock';
 import type { Caller } from '../../platform/database/gateway';
+import { lockQuotas } from '../../platform/database/quotas';
 import { statement } from '../../platform/database/statement';
 import type { Param } from '../../platform/database/statement';
 import { found } from '../../platform/errors';
@@ -15,12 +16,12 @@ import { selectNotifications, toNotification } from './inbox';
 import { getPrefs } from './prefs';
 import { wording } from './wording';
 
-const MAX_DEVICES = 20;
-
 export async function registerDevice(
-  { db, userId, sessionId, now }: Caller,
+  caller: Caller,
   { token, platform }: InputOf<Api['registerDevice']>['body']
 ) {
+  const { db, userId, sessionId, now } = caller;
+  await lockQuotas(caller);
   const device = await db
     .insertInto('deviceTokens')
     .values({ sessionId, token, platform })
@@ -34,8 +35,9 @@ export async function registerDevice(
     .selectFrom('deviceTokens')
     .select('id')
     .where('userId', '=', userId)
+    .where('id', '<>', device.id)
     .orderBy('updatedAt', 'desc')
-    .offset(MAX_DEVICES);
+    .offset(limits.devicesPerAccount - 1);
   await db.deleteFrom('deviceTokens').where('id', 'in', longestIdle).execute();
   return device;
 }

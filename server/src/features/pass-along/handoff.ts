@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { UpdateResult } from 'kysely';
 
 import type { Caller } from '../../platform/database/gateway';
+import { lockQuotas } from '../../platform/database/quotas';
 import { conflict, invalidField } from '../../platform/errors';
 import { requireMyFolds } from '../items/audience';
 import { getItem } from '../items/detail';
@@ -43,6 +44,7 @@ async function receive(caller: Caller, itemId: string, foldIds: string[]) {
 
 /** The owner confirms first. The chosen claimant's confirmation then moves ownership. */
 export async function confirmHandoff(caller: Caller, itemId: string, foldIds: string[] = []) {
+  await lockQuotas(caller);
   await requireMyFolds(caller, foldIds);
   const { ownerId } = await lockItemFor(caller, itemId, 'confirm-handoff');
   if (ownerId === caller.userId) await handOver(caller, itemId);
