@@ -7,6 +7,8 @@ export const signIn = {
   clientId: 'folds',
   authorizePath: '/auth/authorize',
   sessionPath: '/auth/session',
+  /** Takes `session_id` and no token, so a device that signed out offline can say so later. */
+  revokePath: '/auth/revoke',
   /**
    * Takes `redirect_uri`, and returns there once the password is changed. Every device is then
    * signed out but the one whose `session_id` is also given. `username` fills in that field.
@@ -21,7 +23,7 @@ export const tokens = z.object({
   token_type: z.literal('Bearer'),
   expires_in: z.number(),
   refresh_token: z.string(),
-  session_id: z.string().describe('Names this sign-in to the change password page. No secret.'),
+  session_id: z.string().describe('Names this sign-in. Whoever knows it can end it, and no more.'),
 });
 export type Tokens = z.infer<typeof tokens>;
 

@@ -13,7 +13,7 @@ import { createOAuth } from './oauth';
 import { servePages } from './pages';
 import { loadKeys } from './secrets';
 import { createSessions, signOut } from './sessions';
-import { serveTokens } from './token-route';
+import { serveRevocation, serveTokens } from './token-route';
 
 export { findUser, listUsers } from './lookup';
 export { createResetLink } from './passwords';
@@ -25,13 +25,15 @@ export async function serveSignIn(
 ): Promise<Authenticate> {
   const keys = await loadKeys(context.system.db);
   const accessTokens = createAccessTokens(keys.access, context.clock);
-  const oauth = createOAuth(context, createSessions(context, keys.refresh), accessTokens);
+  const sessions = createSessions(context, keys.refresh);
+  const oauth = createOAuth(context, sessions, accessTokens);
 
   // A scope of their own keeps forms and cookies away from the rest of the API.
   await app.register(async (forms) => {
     forms.removeAllContentTypeParsers();
     await forms.register(formbody);
     serveTokens(forms, oauth);
+    serveRevocation(forms, sessions);
     await servePages(forms, context, oauth, keys.csrf);
   });
   return accessTokens.authenticate;

@@ -66,7 +66,11 @@ export function createSessions({ system, clock }: JobContext, key: Uint8Array) {
     return undefined;
   }
 
-  return { start, refresh };
+  async function revoke(id: string): Promise<void> {
+    await system.db.deleteFrom('sessions').where('id', '=', id).execute();
+  }
+
+  return { start, refresh, revoke };
 }
 
 export type Sessions = ReturnType<typeof createSessions>;

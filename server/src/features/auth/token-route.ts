@@ -8,6 +8,7 @@ import { ApiError } from '../../platform/errors';
 import { asApiError, handleError } from '../../platform/http/error-handler';
 
 import type { OAuth } from './oauth';
+import type { Sessions } from './sessions';
 
 const tokenRequest = z.object({
   grant_type: z.string().describe('`authorization_code` or `refresh_token`.'),
@@ -47,5 +48,21 @@ export function serveTokens(app: FastifyInstance, oauth: OAuth) {
     },
     errorHandler: (error, request, reply) => handleError(inBothShapes(error), request, reply),
     handler: oauth.exchange,
+  });
+}
+
+const revocation = z.object({ session_id: z.uuid() });
+
+export function serveRevocation(app: FastifyInstance, sessions: Sessions) {
+  app.post<{ Body: z.infer<typeof revocation> }>(signIn.revokePath, {
+    schema: {
+      summary: 'End a sign-in whose tokens are gone. An unknown one gets the same answer',
+      consumes: ['application/x-www-form-urlencoded'],
+      body: revocation,
+    },
+    async handler({ body }, reply) {
+      await sessions.revoke(body.session_id);
+      return reply.code(204).send();
+    },
   });
 }

@@ -98,6 +98,16 @@ describe('an access token', () => {
     expect(await refresh(phone)).toMatchObject(refused);
     expect(await statusWith(laptop.access_token)).toBe(200);
   });
+
+  test('stops when its sign-in is revoked by name, which is safe to repeat', async () => {
+    const [phone, laptop] = [await signIn(), await signIn()];
+    const revoke = async (id) => (await postForm(send, '/auth/revoke', { session_id: id })).status;
+    expect([await revoke(phone.session_id), await revoke(phone.session_id)]).toEqual([204, 204]);
+    expect(await revoke('phone')).toBe(400);
+    expect(await statusWith(phone.access_token)).toBe(401);
+    expect(await refresh(phone)).toMatchObject(refused);
+    expect(await statusWith(laptop.access_token)).toBe(200);
+  });
 });
 
 describe('a refresh token', () => {
