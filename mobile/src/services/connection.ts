@@ -1,26 +1,44 @@
 import NetInfo from '@react-native-community/netinfo';
+import axios from 'axios';
+import { AppState } from 'react-native';
 
 import { useConnection } from '@/stores/connection';
 import { serverUrl } from '@/stores/server';
 
-/** Keeps `useOnline` true to our own server. Call it again when the address changes. */
-export function watchConnection(): void {
-  // Configuring also drops the listener of any earlier call.
-  NetInfo.configure({
-    reachabilityUrl: `${serverUrl()}/health`,
-    reachabilityMethod: 'GET',
-    // A Wi-Fi portal answers 200 too, so the body counts.
-    reachabilityTest: async (response) => /"status":"ok"/.test(await response.text()),
-    reachabilityShouldRun: () => serverUrl() !== '',
-    reachabilityShortTimeout: 3000,
-    reachabilityRequestTimeout: 10_000,
-    // Android's own check asks Google, and says nothing of a server on the home network.
-    useNativeReachability: false,
-  });
-  NetInfo.addEventListener(({ isInternetReachable }) => {
-    if (isInternetReachable !== null) useConnection.setState({ online: isInternetReachable });
-  });
+const answerWithinMs = 10_000;
+const retryMs = 3000;
+
+/** Whether a Folds server is up at `url`. A Wi-Fi portal answers 200 too, so the body counts. */
+export const serverAnswers = (url: string): Promise<boolean> =>
+  axios.get<{ status?: string } | null>(`${url}/health`, { timeout: answerWithinMs }).then(
+    ({ data }) => data?.status === 'ok',
+    () => false
+  );
+
+/** Asks the server now. Any call that fails does so, which is how a lost server is noticed. */
+export const checkConnection = (): void => void NetInfo.refresh();
+
+let checks = 0;
+let retry: ReturnType<typeof setTimeout> | undefined;
+
+async function check(hasNetwork: boolean): Promise<void> {
+  const turn = ++checks;
+  clearTimeout(retry);
+  const worthAsking = hasNetwork && serverUrl() !== '';
+  const online = worthAsking && (await serverAnswers(serverUrl()));
+  if (turn !== checks) return;
+
+  useConnection.setState({ online });
+  // A network that returns is announced, and an app that comes to the front checks by itself.
+  if (worthAsking && !online && AppState.currentState !== 'background') {
+    retry = setTimeout(checkConnection, retryMs);
+  }
 }
 
-/** Asks the server now, without waiting for the next round. */
-export const checkConnection = (): void => void NetInfo.refresh();
+/** Keeps `useOnline` true to our own server. Call it again when the address changes. */
+export function watchConnection(): void {
+  // NetInfo's `isInternetReachable` is no use: on Android it is the system's word on reaching
+  // Google, whatever it is told to ask. Configuring also drops the listener of any earlier call.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  NetInfo.addEventListener(({ isConnected }) => void check(isConnected !== false));
+}

@@ -1,5 +1,5 @@
 import { errorBody, type ErrorBody, type ErrorCode } from '@folds/contract';
-import { isAxiosError } from 'axios';
+import { isAxiosError, type AxiosError } from 'axios';
 
 const messages = {
   offline: 'You’re offline. Reconnect to make changes.',
@@ -42,10 +42,15 @@ export class ApiError extends Error {
 
 export const failure = (code: keyof typeof messages) => new ApiError(code, messages[code]);
 
+/** Android reports a time-out as any other network error, and says which only in the response. */
+const timedOut = ({ code, request }: AxiosError) =>
+  code === 'ETIMEDOUT' ||
+  (code === 'ERR_NETWORK' && (request as XMLHttpRequest | undefined)?.response === 'timeout');
+
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (!isAxiosError(error)) return failure('internal');
-  if (error.code === 'ETIMEDOUT') return failure('timeout');
+  if (timedOut(error)) return failure('timeout');
 
   const { data: body } = errorBody.safeParse(error.response?.data);
   if (body) return new ApiError(body.code, body.message, body);

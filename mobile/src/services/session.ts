@@ -4,6 +4,7 @@ import { currentSession, useSession, type Session } from '@/stores/session';
 
 import { failure } from './errors';
 import { http, statusOfFailure } from './http';
+import { noteEnded, revokeEnded } from './revocation';
 import { secret } from './secrets';
 import { restoreServer } from './server';
 import { closeCache, openCache } from './storedCache';
@@ -52,6 +53,7 @@ async function adopt(session: Session | null): Promise<void> {
 export async function restoreSession(): Promise<void> {
   if (currentSession()) return;
   await restoreServer();
+  void revokeEnded();
   await adopt(await stored.read());
 }
 
@@ -68,16 +70,11 @@ export async function endSession(): Promise<void> {
   await Promise.all([stored.erase(), adopt(null)]);
 }
 
-/** Wipes this device at once, online or not, then tells the server if it can be reached. */
+/** Wipes this device at once, online or not, and tells the server as soon as it can be reached. */
 export async function signOut(): Promise<void> {
   const session = currentSession();
-  await endSession();
-  if (session) await revoke(session).catch(() => {});
-}
-
-async function revoke(session: Session): Promise<void> {
-  const live = hasExpired(session) ? await rotate(session) : session;
-  await http.delete(signIn.sessionPath, { headers: bearer(live) });
+  await Promise.all([session && noteEnded(session.id), endSession()]);
+  await revokeEnded();
 }
 
 async function renew(refused: Session): Promise<Session> {

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { config } from '@/config';
-import { http } from '@/services/http';
 
 const address = /^(?:(https?):\/\/)?([^\s/?#@:[\]]+|\[[\da-f:]+\])(:\d{1,5})?(?:[/?#]\S*)?$/;
 
@@ -18,13 +17,4 @@ export const serverAddress = z
   .refine(
     (url) => url.startsWith('https:') || config.allowsPlainHttp,
     'Use an https:// address, so that your password travels safely.'
-  );
-
-const health = z.object({ status: z.literal('ok') });
-
-/** Whether a Folds server is up at `url`. Any web site could answer 200, so the body counts too. */
-export const serverAnswers = (url: string): Promise<boolean> =>
-  http.get('/health', { baseURL: url }).then(
-    ({ data }) => health.safeParse(data).success,
-    () => false
   );

@@ -2,13 +2,13 @@ import { signIn } from '@folds/contract';
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
+import { serverAnswers } from '@/services/connection';
 import { secret } from '@/services/secrets';
 import { beginSession } from '@/services/session';
 import { serverUrl } from '@/stores/server';
 import { currentSession } from '@/stores/session';
 
 import { leaveAuthPages, openAuthPage, returnUrl } from './authPages';
-import { serverAnswers } from './serverAddress';
 
 export type SignInIntent = 'sign-in' | 'create';
 

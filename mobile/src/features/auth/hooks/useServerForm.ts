@@ -2,10 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { serverAnswers } from '@/services/connection';
 import { chooseServer } from '@/services/server';
 import { serverUrl } from '@/stores/server';
 
-import { serverAddress, serverAnswers } from '../serverAddress';
+import { serverAddress } from '../serverAddress';
 import { useSignInFlow } from '../signInFlow';
 
 const serverForm = z.object({ url: serverAddress });
