@@ -1,13 +1,15 @@
-import { getActionFromState } from '@react-navigation/native';
+import { getActionFromState, getPathFromState } from '@react-navigation/native';
 import { z } from 'zod';
 
 import { announcePasswordChange, notePasswordChange } from '@/features/account/changePassword';
 import { finishSignIn, isReturnLink } from '@/features/auth/signInFlow';
+import { findInterruptedPick, forgetPhotos } from '@/features/media/devicePhotos';
 import { launchLink, onLink, showPath } from '@/services/links';
 import { keepReadsFresh } from '@/services/refetching';
 import { navigationRef } from '@/services/routes';
 import { onSignOut, restoreSession } from '@/services/session';
 import { useDialogs } from '@/stores/dialogs';
+import { currentSession } from '@/stores/session';
 import { hideToast } from '@/stores/toasts';
 
 import {
@@ -21,6 +23,7 @@ import { homePath, linking, pathIn, stateAt } from './linking';
 // Once a schema is warm, zod would try to compile it with `eval`, which the web app's policy forbids.
 z.config({ jitless: true });
 
+onSignOut(forgetPhotos);
 onSignOut(() => {
   hideToast();
   useDialogs.getState().current?.answer(false);
@@ -54,12 +57,18 @@ export function returnHome(): void {
 export async function start(): Promise<() => void> {
   keepReadsFresh();
   await Promise.all([restoreSession(), restoreDestination()]);
-  const url = await launchLink();
-  if (url) {
+  // A sign-in can end in a background task, where Android will not clear the image cache.
+  if (!currentSession()) void forgetPhotos();
+
+  const url = launchLink();
+  const stopHearing = onLink((link) => void openLink(link));
+  const form = await findInterruptedPick();
+  if (form) await openLink(getPathFromState({ routes: [form] }, linking.config));
+  else if (url) {
     await notePasswordChange(url);
     await openLink(url);
   }
   await announcePasswordChange();
   showPath(useDestination.getState().path ?? homePath);
-  return onLink((link) => void openLink(link));
+  return stopHearing;
 }

@@ -1,13 +1,11 @@
 import type { PhotoSize } from '@folds/contract';
-import { Image, type ImageSource } from 'expo-image';
+import type { ImageSource } from 'expo-image';
 import { useState } from 'react';
 
-import { bearer, hasExpired, onSignOut, renewSession } from '@/services/session';
+import { bearer, hasExpired, renewSession } from '@/services/session';
 import { useOnline } from '@/stores/connection';
 import { serverUrl } from '@/stores/server';
 import { useSession } from '@/stores/session';
-
-onSignOut(() => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]));
 
 export interface PhotoSource {
   source?: ImageSource;

@@ -1,4 +1,4 @@
-export const launchLink = async (): Promise<string | null> => location.href;
+export const launchLink = (): string | null => location.href;
 
 /** Any other link loads the page afresh, but one that differs only in its fragment does not. */
 export function onLink(listener: (url: string) => void): () => void {

@@ -1,6 +1,11 @@
 import { limits } from '@folds/contract';
+import { Directory, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+
+import { navigationRef } from '@/services/routes';
+import { secret } from '@/services/secrets';
 
 import { PickProblem, photoQuality, type PhotoOrigin } from './picking';
 
@@ -18,13 +23,47 @@ const origins = {
   },
 };
 
+/** The screen that is waiting for the camera. Stored, because Android may close the app meanwhile. */
+const waitingScreen = secret<{ name: string; params?: object }>('folds.picking');
+let interrupted: string | undefined;
+
 /** Lets the person take or choose a photo. Resolves to a shrunk local copy, unless they cancel. */
 export async function pickPhoto(origin: PhotoOrigin): Promise<string | undefined> {
   const { askPermission, launch, refusal } = origins[origin];
   if (!(await askPermission()).granted) throw new PickProblem(refusal, { fixedInSettings: true });
 
+  const { name = '', params } = navigationRef.getCurrentRoute() ?? {};
+  await waitingScreen.write({ name, params });
   const { assets } = await launch({ mediaTypes: 'images' });
+  await waitingScreen.erase();
   return assets?.[0] && shrink(assets[0].uri);
+}
+
+/** If a photo arrived after Android had closed the app, resolves to the screen that wanted it. */
+export async function findInterruptedPick(): Promise<{ name: string; params?: object } | null> {
+  const screen = await waitingScreen.read();
+  if (!screen) return null;
+  await waitingScreen.erase();
+  const result = await ImagePicker.getPendingResultAsync().catch(() => null);
+  interrupted = result && 'assets' in result ? result.assets?.[0]?.uri : undefined;
+  return interrupted ? screen : null;
+}
+
+/** Hands over, once, the photo that `findInterruptedPick` found. */
+export function resumePick(): Promise<string> | undefined {
+  const uri = interrupted;
+  interrupted = undefined;
+  return uri ? shrink(uri) : undefined;
+}
+
+/** Removes every photo that the app has shown or picked. The picker's copies hold locations. */
+export async function forgetPhotos(): Promise<void> {
+  interrupted = undefined;
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  for (const name of ['ImagePicker', 'ImageManipulator']) {
+    const copies = new Directory(Paths.cache, name);
+    if (copies.exists) copies.delete();
+  }
 }
 
 async function shrink(uri: string): Promise<string> {

@@ -1,15 +1,17 @@
 import { limits } from '@folds/contract';
 
-import { onSignOut } from '@/services/session';
-
 import { PickProblem, photoQuality, type PhotoOrigin } from './picking';
 
 const picked = new Map<string, Blob>();
 
-onSignOut(() => {
+export async function forgetPhotos(): Promise<void> {
   for (const uri of picked.keys()) URL.revokeObjectURL(uri);
   picked.clear();
-});
+}
+
+// A page keeps nothing of a pick through a reload.
+export const findInterruptedPick = async () => null;
+export const resumePick = () => undefined;
 
 export async function pickPhoto(origin: PhotoOrigin): Promise<string | undefined> {
   const file = await chooseFile(origin);

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { pickPhoto } from '../devicePhotos';
+import { pickPhoto, resumePick } from '../devicePhotos';
 import { PickProblem, type PhotoOrigin } from '../picking';
 
 const unreadable = () => new PickProblem('That photo couldn’t be opened. Try another.');
@@ -8,6 +8,11 @@ const unreadable = () => new PickProblem('That photo couldn’t be opened. Try a
 export function usePhotoPick(onPicked: (uri: string) => void) {
   const [picking, setPicking] = useState<PhotoOrigin>();
   const [problem, setProblem] = useState<PickProblem>();
+
+  const onResumed = useEffectEvent(onPicked);
+  useEffect(() => {
+    void resumePick()?.then(onResumed, () => setProblem(unreadable()));
+  }, []);
 
   async function pick(origin: PhotoOrigin) {
     setProblem(undefined);
