@@ -2,7 +2,13 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidColors,
+  withAndroidColorsNight,
+  withAndroidStyles,
+  withEntitlementsPlist,
+} from 'expo/config-plugins';
 
 import { version } from './package.json';
 import { palettes } from './src/theme/tokens';
@@ -76,8 +82,27 @@ const config: ExpoConfig = {
   ],
 };
 
+/** Android's date dialog and text cursor are teal unless the theme has an accent colour. */
+function withAccent(base: ExpoConfig): ExpoConfig {
+  const { Colors, Styles } = AndroidConfig;
+  const name = 'colorAccent';
+  const byDay = withAndroidColors(base, (mod) => {
+    Colors.assignColorValue(mod.modResults, { name, value: light.brand });
+    return mod;
+  });
+  const byNight = withAndroidColorsNight(byDay, (mod) => {
+    Colors.assignColorValue(mod.modResults, { name, value: dark.brand });
+    return mod;
+  });
+  return withAndroidStyles(byNight, (mod) => {
+    const parent = Styles.getAppThemeGroup();
+    Styles.assignStylesValue(mod.modResults, { add: true, parent, name, value: `@color/${name}` });
+    return mod;
+  });
+}
+
 // expo-notifications adds Apple's push entitlement, which alerts raised on the device do not need.
-export default withEntitlementsPlist(config, (mod) => {
+export default withEntitlementsPlist(withAccent(config), (mod) => {
   delete mod.modResults['aps-environment'];
   return mod;
 });

@@ -4,6 +4,7 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
+import { formatDate, fromCalendarDate, toCalendarDate, today } from '@/services/dates';
 import { usePalette } from '@/theme/usePalette';
 
 import { Field, fieldBox, type FieldProps } from './Field';
@@ -19,26 +20,23 @@ export interface DateFieldProps extends FieldProps {
   max?: string;
 }
 
-const toDay = (date: Date) => dayjs(date).format('YYYY-MM-DD');
-
 /** Android opens its date dialog, and iOS unfolds its calendar under the field. */
 export function DateField({ value, onChange, min, max, ...field }: DateFieldProps) {
   const palette = usePalette();
   const [unfolded, setUnfolded] = useState(false);
-  const shown = value ? dayjs(value).format('ddd, MMM D, YYYY') : 'Pick a date';
+  const shown = value ? formatDate(value) : 'Pick a date';
 
   // The pickers cannot show a day that is out of range, so they start on the nearest one.
-  let start = value || dayjs().format('YYYY-MM-DD');
+  let start = value || today();
   if (min && start < min) start = min;
   if (max && start > max) start = max;
 
   const picker = {
     mode: 'date',
-    // Local noon is on the same day whatever daylight saving does at midnight.
-    value: dayjs(start).hour(12).toDate(),
+    value: fromCalendarDate(start),
     minimumDate: min ? dayjs(min).toDate() : undefined,
     maximumDate: max ? dayjs(max).endOf('day').toDate() : undefined,
-    onValueChange: (_: unknown, date: Date) => onChange(toDay(date)),
+    onValueChange: (_: unknown, date: Date) => onChange(toCalendarDate(date)),
   } as const;
 
   const open = () => {

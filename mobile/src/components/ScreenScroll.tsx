@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { gutter } from '@/theme/tokens';
 
+import { useFocusInView } from './useFocusInView';
 import { useRefreshControl } from './useRefreshControl';
 import { useScreenPadding } from './useScreenPadding';
 
@@ -13,6 +14,7 @@ interface ScreenScrollProps extends PropsWithChildren {
 export function ScreenScroll({ onRefresh, children }: ScreenScrollProps) {
   return (
     <ScrollView
+      {...useFocusInView()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, gap: gutter, ...useScreenPadding() }}
       refreshControl={useRefreshControl(onRefresh)}>

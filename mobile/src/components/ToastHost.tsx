@@ -1,6 +1,7 @@
 import { createToastHook } from '@gluestack-ui/toast';
 import { type PropsWithChildren, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast, useToasts } from '@/stores/toasts';
 import { columnWidth, headerBarHeight } from '@/theme/tokens';
@@ -19,6 +20,9 @@ const duration = (message: string, tappable: boolean) =>
 /** A live region under the header's buttons, which stays mounted so that changes are read out. */
 function ToastRegion({ children }: PropsWithChildren) {
   const { width } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  // The library steps around the status bar everywhere but on Android.
+  const statusBar = Platform.OS === 'android' ? top : 0;
   const tappable = useToasts(({ current }) => Boolean(current?.onPress));
   return (
     <View
@@ -27,7 +31,7 @@ function ToastRegion({ children }: PropsWithChildren) {
       className="px-4"
       style={[
         tappable ? styles.tappable : styles.seeThrough,
-        { width: Math.min(width, columnWidth), paddingTop: headerBarHeight + 4 },
+        { width: Math.min(width, columnWidth), paddingTop: statusBar + headerBarHeight + 4 },
       ]}>
       {children}
     </View>

@@ -39,7 +39,8 @@ export const tray: Tray = {
     await makeChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: entry.alertId,
-      content: { body: message, sound: true, data: { ...entry } },
+      // As text, because iOS takes only property-list values here, and null is not one.
+      content: { body: message, sound: true, data: { entry: JSON.stringify(entry) } },
       trigger: Platform.OS === 'android' ? { channelId } : null,
     });
   },
@@ -48,7 +49,8 @@ export const tray: Tray = {
     function report(response: Notifications.NotificationResponse | null) {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
-      listener(response.notification.request.content.data as unknown as TrayEntry);
+      const entry = response.notification.request.content.data?.entry;
+      if (typeof entry === 'string') listener(JSON.parse(entry) as TrayEntry);
     }
     const subscription = Notifications.addNotificationResponseReceivedListener(report);
     report(Notifications.getLastNotificationResponse());
