@@ -7,15 +7,20 @@ const untranspiled = [
   ...['nativewind', '@gluestack-ui', '@gorhom', 'uqr', 'markdown-it'],
 ];
 
-function project(platform) {
+function phone(platform, testMatch) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
+    testMatch,
     globalSetup: '<rootDir>/test/start-server.ts',
     globalTeardown: '<rootDir>/test/stop-server.ts',
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/phone.ts'],
-    transform: { ...preset.transform, '\\.md$': '<rootDir>/test/text-transform.js' },
+    setupFilesAfterEnv: ['<rootDir>/test/phone.ts', '<rootDir>/test/hermes.ts'],
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': ['<rootDir>/test/transform.js', { platform }],
+      '\\.md$': '<rootDir>/test/text-transform.js',
+    },
     transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/stylesheet.js',
@@ -26,4 +31,8 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = {
+  // A test that draws nothing is the same on both phones, so it runs once.
+  projects: [phone('ios', ['**/*.test.tsx']), phone('android', ['**/*.test.{ts,tsx}'])],
+  testTimeout: 60_000,
+};

@@ -1,11 +1,25 @@
 /** Stands in for the phone's native modules. Everything above them is real, the server included. */
+import { format } from 'node:util';
+
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock')
-);
+// The server answers when it likes, so not every update can be inside `act`.
+beforeAll(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+// Whatever would put a banner over a development build fails the test. NativeWind uses `log`.
+const complaints: string[] = [];
+// The toast library still uses React Native's own.
+const expected = /^SafeAreaView has been deprecated/;
+for (const level of ['error', 'warn', 'log'] as const) {
+  console[level] = (...words) => void complaints.push(format(...words));
+}
+afterEach(() => expect(complaints.splice(0).filter((words) => !expected.test(words))).toEqual([]));
+
+NativeModules.RNCNetInfo.getCurrentState = jest.fn(async () => ({ isConnected: true }));
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock(
   'react-native-safe-area-context',
@@ -50,8 +64,30 @@ jest.mock('expo-image', () => ({
   }),
 }));
 
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
+}));
+
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate(uri) {
+      const image = { width: 800, height: 600, saveAsync: async () => ({ uri }), release() {} };
+      return { renderAsync: async () => image, release() {} };
+    },
+  },
+}));
+
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'cache' },
+  Directory: jest.fn(() => ({ exists: true, delete: jest.fn() })),
+}));
+
 jest.mock('expo-linking', () => ({
-  getInitialURL: jest.fn(async () => null),
+  getLinkingURL: jest.fn(() => null),
+  clearInitialURL() {},
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));
 

@@ -1,1 +1,5 @@
-// Jest's stand-in for the stylesheet, which only Metro can compile.
+// Does Metro's part, so that classes become styles as they do on a phone.
+require('react-native-css-interop/dist/runtime/components');
+require('react-native-css-interop/dist/runtime/native/styles').injectData(
+  JSON.parse(process.env.FOLDS_TEST_STYLES)
+);

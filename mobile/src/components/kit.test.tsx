@@ -15,12 +15,6 @@ import { Screen } from './Screen';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 const Stack = createNativeStackNavigator();
 const Home = () => <Screen title="Home" back={false} />;
 

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Directory } from 'expo-file-system';
 import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 
+import { http } from '@/services/http';
 import { navigationRef } from '@/services/routes';
 import { signOut } from '@/services/session';
 
@@ -17,8 +19,6 @@ import {
   openLink,
   serverUrl,
 } from '../../test/app';
-
-jest.mock('expo-image-picker');
 
 const press = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', { name }));
 const reaches = (route: object) =>
@@ -69,10 +69,12 @@ test('a link opens over the tabs, and signing out wipes tokens and images', asyn
   expect(navigationRef.getRootState().routes[0].name).toBe('Tabs');
 
   jest.mocked(Image.clearDiskCache).mockClear();
+  jest.mocked(Directory).mockClear();
   await act(signOut);
   await reaches({ name: 'SignIn' });
   expect(keychain.size).toBe(0);
   expect(Image.clearDiskCache).toHaveBeenCalled();
+  expect(jest.mocked(Directory).mock.results[0].value.delete).toHaveBeenCalled();
 });
 
 test('the server can be changed, but only to one that answers', async () => {
@@ -98,7 +100,7 @@ test('the server can be changed, but only to one that answers', async () => {
 
 test('the camera is asked for only on the pick, and a refusal leads to Settings', async () => {
   const ask = jest.mocked(ImagePicker.requestCameraPermissionsAsync);
-  ask.mockResolvedValue({ granted: false });
+  ask.mockResolvedValueOnce({ granted: false });
   await launch();
   await createAccount();
   expect(ask).not.toHaveBeenCalled();
@@ -107,4 +109,61 @@ test('the camera is asked for only on the pick, and a refusal leads to Settings'
   await screen.findByText(/open Settings and turn on Camera/);
   press('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('a photo that outlives the app opens the form that asked for it', async () => {
+  await openAs(await newPerson('Ada'), 'settings/profile');
+  const camera = jest.mocked(ImagePicker.launchCameraAsync);
+  camera.mockReturnValueOnce(new Promise(() => {}));
+  press('Take photo');
+  await waitFor(() => expect(camera).toHaveBeenCalled());
+
+  await screen.unmountAsync();
+  const assets = [{ uri: 'file:///cache/ada.jpg' }];
+  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValueOnce({ assets });
+  await launch();
+  await reaches({ name: 'EditProfile' });
+  await waitFor(() => expect(screen.UNSAFE_getByType('ExpoImage').props.source).toEqual(assets[0]));
+});
+
+test('Android’s Back asks before it leaves a changed form, and then closes only the question', async () => {
+  const listeners = [];
+  const listening = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, hear) => {
+    listeners.unshift(hear);
+    return { remove: () => void listeners.splice(listeners.indexOf(hear), 1) };
+  });
+  const back = () => act(async () => void listeners.some((hear) => hear()));
+  await openAs(await newPerson('Ada'), 'settings/profile');
+  fireEvent.changeText(screen.getByLabelText('Your name'), 'Ada L');
+
+  await back();
+  await screen.findByText('Discard your changes?');
+  await back();
+  await screen.findByDisplayValue('Ada L');
+  await back();
+  fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+  await reaches({ name: 'Home' });
+  listening.mockRestore();
+});
+
+test('a promise that nothing catches is reported, by its type alone', async () => {
+  const usual = jest.fn();
+  ErrorUtils.setGlobalHandler(usual);
+  await openAs(await newPerson('Ada'));
+  const answers = [];
+  http.interceptors.response.use((answer) => (answers.push(answer), answer));
+
+  const error = new RangeError('Drill');
+  HermesInternal.enablePromiseRejectionTracker.mock.lastCall[0].onUnhandled(1, error);
+  await waitFor(() => expect(usual).toHaveBeenCalledWith(error, false));
+  const reports = answers.map(({ config }) => config.data).filter((body) => /crash/.test(body));
+  expect(reports.map((body) => JSON.parse(body))).toEqual([
+    {
+      kind: 'crash',
+      errorType: 'RangeError',
+      screen: 'Home',
+      platform: Platform.OS,
+      appVersion: '1.0.0',
+    },
+  ]);
 });
