@@ -101,6 +101,13 @@ test('Sign in says when the server cannot be reached, and works once it can', as
   await expect(page.getByLabel('Username')).toBeVisible();
 });
 
+test('over plain HTTP, Sign in says that it needs HTTPS', async ({ newVisitor }) => {
+  const page = await newVisitor();
+  await page.evaluate(() => Object.defineProperty(window, 'isSecureContext', { value: false }));
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toContainText('needs an https:// address');
+});
+
 test('the privacy policy can be read without signing in', async ({ newVisitor }) => {
   const page = await newVisitor();
   await button(page, 'Privacy policy').click();

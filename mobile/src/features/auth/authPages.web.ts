@@ -7,6 +7,9 @@ const tabHistory = window.navigation as Navigation | undefined;
 
 export const returnUrl = (): string => location.origin + signIn.webReturnPath;
 
+/** Over plain HTTP, a browser offers no hashing except to its own machine. */
+export const isSecure = (): boolean => window.isSecureContext;
+
 /** Leaves for the server's page in this tab. The answer arrives as the link that starts the app. */
 export async function openAuthPage(url: string): Promise<string | undefined> {
   sessionStorage.setItem(departureKey, tabHistory?.currentEntry?.key ?? '');

@@ -8,7 +8,7 @@ import { beginSession } from '@/services/session';
 import { serverUrl } from '@/stores/server';
 import { currentSession } from '@/stores/session';
 
-import { leaveAuthPages, openAuthPage, returnUrl } from './authPages';
+import { isSecure, leaveAuthPages, openAuthPage, returnUrl } from './authPages';
 
 export type SignInIntent = 'sign-in' | 'create';
 
@@ -18,6 +18,7 @@ const attempt = secret<{ verifier: string; state: string }>('folds.attempt');
 export const useSignInFlow = create<{ busy?: SignInIntent; problem?: string }>(() => ({}));
 
 const problems = {
+  insecure: 'Signing in needs an https:// address. Ask whoever runs this server for one.',
   unreachable: 'Can’t reach the server. Check your connection, then try again.',
   unfinished: 'Signing in didn’t finish. Try again.',
 };
@@ -45,6 +46,7 @@ async function authorizeUrl(intent: SignInIntent): Promise<string> {
 }
 
 export async function startSignIn(intent: SignInIntent): Promise<void> {
+  if (!isSecure()) return useSignInFlow.setState({ problem: problems.insecure });
   useSignInFlow.setState({ busy: intent, problem: undefined });
   try {
     if (!(await serverAnswers(serverUrl()))) {
