@@ -35,8 +35,10 @@ describe('search', async () => {
     for (const q of searches) expect(await namesIn(borrower, fold, { q }), q).toEqual([name]);
   });
 
-  test('a blank search is no search, and an overlong one is refused', async () => {
+  test('a blank search or filter is none, and an overlong one is refused', async () => {
     expect(await namesIn(borrower, fold, { q: '  ' })).toEqual(await namesIn(borrower, fold));
+    const blanks = { q: '', available: '', cursor: '', limit: '' };
+    expect(await namesIn(borrower, fold, blanks)).toEqual(await namesIn(borrower, fold));
     await expect(namesIn(borrower, fold, { q: 'x'.repeat(61) })).rejects.toThrow('at most 60');
   });
 

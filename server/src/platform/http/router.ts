@@ -60,6 +60,9 @@ export function createRouter(app: FastifyInstance, gateway: Gateway, authenticat
       preValidation(request, _reply, done) {
         // A body whose fields are all optional may be left out.
         if (endpoint.body) request.body ??= {};
+        // So may any part of a query, and one that is left blank is the same.
+        const query = request.query as Record<string, unknown>;
+        for (const name in query) if (query[name] === '') query[name] = undefined;
         done();
       },
       handler(request, reply) {
