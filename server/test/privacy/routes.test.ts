@@ -112,9 +112,8 @@ const before = await membersView();
 
 test('only the sign-in routes and the health check answer without a token', async () => {
   const open = operations.filter(({ about }) => !about.security).map(({ path }) => path);
-  expect(new Set(open)).toEqual(
-    new Set(['/auth/authorize', '/auth/session', '/auth/password', '/auth/reset', '/health'])
-  );
+  const signIn = ['authorize', 'session', 'revoke', 'password', 'reset'].map((at) => `/auth/${at}`);
+  expect(new Set(open)).toEqual(new Set([...signIn, '/health']));
   for (const { method, path } of guarded) {
     const url = path.replace(/\{\w+\}/g, item.id);
     expect((await world.server.app.inject({ method, url })).statusCode, path).toBe(401);
