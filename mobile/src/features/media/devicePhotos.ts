@@ -81,6 +81,9 @@ async function shrink(uri: string): Promise<string> {
   return saved.uri;
 }
 
+/** A phone can show every photo that it can pick. */
+export const hasPreview: (uri: string) => boolean = () => true;
+
 /** A picked photo as a part of a form. React Native streams the file that such an object names. */
 export const formPart = (uri: string) =>
   ({ uri, name: 'photo.jpg', type: 'image/jpeg' }) as unknown as Blob;

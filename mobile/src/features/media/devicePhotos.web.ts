@@ -62,4 +62,7 @@ async function asItIs(file: File): Promise<Blob> {
   return file;
 }
 
+/** Only a photo that the browser could not decode is still the file that was picked. */
+export const hasPreview = (uri: string) => !(picked.get(uri) instanceof File);
+
 export const formPart = (uri: string) => picked.get(uri) as Blob;

@@ -6,16 +6,14 @@ import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import type { FormBinding } from '@/components/FormTextField';
 import { Icon } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
 
+import { hasPreview } from '../devicePhotos';
 import { usePhotoPick } from '../hooks/usePhotoPick';
 
 import { PhotoPreview, photoShapes } from './PhotoPreview';
+import { PhotoSources } from './PhotoSources';
 import { UploadProgress } from './UploadProgress';
-
-const origins = [
-  { origin: 'camera', label: 'Take photo', icon: 'camera-outline' },
-  { origin: 'library', label: 'Choose photo', icon: 'images-outline' },
-] as const;
 
 interface PhotoFieldProps {
   label: string;
@@ -54,7 +52,7 @@ export function PhotoField<Values extends FieldValues, Output>({
   return (
     <Field label={label} hint={hint} error={problem?.message ?? fieldState.error?.message}>
       <View className="gap-3">
-        {photos.length > 0 && (
+        {photos.some((photo) => max || optional || hasPreview(photo)) && (
           <View
             className={clsx(
               'flex-row flex-wrap gap-y-3',
@@ -71,32 +69,27 @@ export function PhotoField<Values extends FieldValues, Output>({
             ))}
           </View>
         )}
-        {photos.length === 0 && !max && (
+        {photos.length === 0 && round && (
           <View
             className={clsx(
-              'items-center justify-center self-center border border-dashed bg-card',
-              fieldState.error ? 'border-danger' : 'border-edge',
-              round ? photoShapes.round.frame : 'h-32 w-full',
-              photoShapes[shape].corners
+              'items-center justify-center self-center border border-dashed border-edge bg-card',
+              photoShapes.round.frame,
+              photoShapes.round.corners
             )}>
-            <Icon name={round ? 'person-outline' : 'image-outline'} size={44} color="edge" />
+            <Icon name="person-outline" size={44} color="edge" />
           </View>
+        )}
+        {!photos.every(hasPreview) && (
+          <Notice tone="success" message="Photo added. This browser can show it once it’s saved." />
         )}
         {uploading && <UploadProgress progress={progress} />}
         {!uploading && photos.length !== max && (
-          <View className="flex-row gap-3">
-            {origins.map(({ origin, ...look }) => (
-              <Button
-                key={origin}
-                {...look}
-                variant="secondary"
-                size="small"
-                className="flex-1"
-                loading={picking === origin}
-                onPress={() => pick(origin)}
-              />
-            ))}
-          </View>
+          <PhotoSources
+            large={shape === 'wide' && photos.length === 0}
+            invalid={fieldState.invalid}
+            picking={picking}
+            onPick={pick}
+          />
         )}
         {problem?.remedy.fixedInSettings && (
           <Button label="Open Settings" variant="quiet" onPress={() => Linking.openSettings()} />
