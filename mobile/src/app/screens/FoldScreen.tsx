@@ -1,3 +1,4 @@
+import type { Fold } from '@folds/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -16,10 +17,11 @@ import { useMembers } from '@/features/folds/hooks/useMembers';
 import { FoldItems } from '@/features/items/components/FoldItems';
 import type { ScreenProps } from '@/services/routes';
 
-const tabs = [
-  { value: 'items', label: 'Items' },
-  { value: 'members', label: 'Members' },
-] as const;
+const tabsOf = (fold?: Fold) =>
+  [
+    { value: 'items', label: fold ? `Items (${fold.itemCount})` : 'Items' },
+    { value: 'members', label: fold ? `Members (${fold.memberCount})` : 'Members' },
+  ] as const;
 
 export function FoldScreen({ navigation, route }: ScreenProps<'Fold'>) {
   const { id } = route.params;
@@ -45,12 +47,13 @@ export function FoldScreen({ navigation, route }: ScreenProps<'Fold'>) {
         />
       }>
       <View className="px-4 pb-1 pt-2">
-        <Segmented label="In this Fold" options={tabs} value={tab} onChange={setTab} />
+        <Segmented label="In this Fold" options={tabsOf(fold)} value={tab} onChange={setTab} />
       </View>
       {tab === 'items' ? (
         <FoldItems
           foldId={id}
-          header={summary}
+          // The photos come first, unless there is nobody yet to see them.
+          header={fold?.memberCount === 1 ? summary : undefined}
           onRefresh={refetch}
           empty={fold ? <FirstSteps fold={fold} hasItems={hasItems} /> : <LoadingState />}
         />

@@ -15,7 +15,7 @@ const looks: Record<NeededAction['kind'], Look> = {
     tone: 'danger',
     sentence: (who, isMine) => (isMine ? `${who} still has it` : `Take it back to ${who}`),
   },
-  request: { label: 'Request', tone: 'warning', sentence: (who) => `${who} asks to borrow it` },
+  request: { label: 'Request', tone: 'brand', sentence: (who) => `${who} asks to borrow it` },
   handoff: {
     label: 'Handoff',
     tone: 'info',

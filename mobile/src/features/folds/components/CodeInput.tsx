@@ -8,16 +8,16 @@ import { Field } from '@/components/Field';
 import { Text } from '@/components/Text';
 
 const label = 'Invite code';
-const hint = 'Type it, or paste the whole message.';
 
 interface CodeInputProps {
   value: string;
+  hint?: string;
   error?: string;
   onChangeText: (text: string) => void;
   onSubmitEditing: () => void;
 }
 
-export function CodeInput({ error, ...input }: CodeInputProps) {
+export function CodeInput({ hint, error, ...input }: CodeInputProps) {
   const noteId = useId();
 
   const renderCell = ({ index, symbol, isFocused }: RenderCellOptions) => (

@@ -18,22 +18,31 @@ interface JoinFoldProps {
 
 export function JoinFold({ linkedCode = '', onJoined }: JoinFoldProps) {
   const { code, error, joining, edit, paste, join } = useJoinForm(linkedCode, onJoined);
+  const fromLink = code !== '' && code === linkedCode && !error;
   return (
     <Screen
       title="Join a Fold"
       footer={<Button label="Join Fold" changes loading={joining} onPress={join} />}>
       <View className="gap-1">
         <Text variant="heading" level={2}>
-          {linkedCode ? 'You’ve been invited' : 'Got an invite?'}
+          {fromLink ? 'You’ve been invited' : 'Got an invite?'}
         </Text>
         <Text color="muted">
-          {linkedCode
+          {fromLink
             ? 'The code from your link is filled in. Join if you know who sent it.'
             : 'The Fold’s admin can send you a code.'}
         </Text>
       </View>
-      <CodeInput value={code} error={error} onChangeText={edit} onSubmitEditing={join} />
-      <Button label="Paste" icon="clipboard-outline" variant="secondary" onPress={paste} />
+      <CodeInput
+        value={code}
+        error={error}
+        hint={fromLink ? undefined : 'Type it, or paste the whole message.'}
+        onChangeText={edit}
+        onSubmitEditing={join}
+      />
+      {!fromLink && (
+        <Button label="Paste" icon="clipboard-outline" variant="secondary" onPress={paste} />
+      )}
       <Notice
         tone="neutral"
         icon="lock-closed-outline"

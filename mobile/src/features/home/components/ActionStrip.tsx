@@ -45,7 +45,7 @@ export function ActionStrip({ actions }: { actions: NeededAction[] }) {
         <FlatList
           horizontal
           data={actions}
-          keyExtractor={(action) => placeOf(action).id}
+          keyExtractor={(action) => action.kind + placeOf(action).id}
           renderItem={({ item }) => <ActionCard action={item} className="w-[19rem] grow" />}
           // The strip runs to the screen's edges, and leaves room for the cards' shadows.
           style={{ margin: -gutter, flexGrow: 0 }}

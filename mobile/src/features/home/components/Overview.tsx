@@ -36,7 +36,7 @@ export function Overview({ home, onCreate }: { home: Home; onCreate: () => void 
             label="Trips"
             onPress={() => navigation.navigate('Trips')}
           />
-          <ShortcutTile icon="key-outline" tone="success" label="Enter a code" onPress={join} />
+          <ShortcutTile icon="key-outline" tone="success" label="Join a Fold" onPress={join} />
         </TileRow>
       )}
       {folds.length > 0 ? (
