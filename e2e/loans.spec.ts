@@ -142,7 +142,7 @@ test('the borrower asks to keep it longer, and the owner agrees', async ({ newPe
   await expect(ben.page.getByText('Waiting for Ada', { exact: true })).toBeVisible();
 
   await ada.open(`/loans/${loan.id}`);
-  await button(ada.page, 'Agree to the new date').click();
+  await button(ada.page, 'Agree to Sat 17 Apr 2077').click();
   await expectStanding(ada.page, 'Ben has Drill, due back on Sat 17 Apr 2077.');
   await expect(steps(ada.page)).toContainText('You agreed to Sat 17 Apr 2077');
 });

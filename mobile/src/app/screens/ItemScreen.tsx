@@ -1,6 +1,7 @@
 import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
 import { whoHasIt } from '@/features/items/availability';
 import { ItemAudience } from '@/features/items/components/ItemAudience';
 import { ItemFacts } from '@/features/items/components/ItemFacts';
@@ -10,6 +11,7 @@ import { cachedCard, useItem } from '@/features/items/hooks/useItem';
 import { useShelving } from '@/features/items/hooks/useShelving';
 import { AskToBorrow } from '@/features/loans/components/AskToBorrow';
 import { ItemLoans } from '@/features/loans/components/ItemLoans';
+import { OpenLoans } from '@/features/loans/components/OpenLoans';
 import { PassAlongCard } from '@/features/pass-along/components/PassAlongCard';
 import { PassAlongRow } from '@/features/pass-along/components/PassAlongRow';
 import { useMe } from '@/hooks/useMe';
@@ -29,6 +31,8 @@ export function ItemScreen({ route, navigation }: ScreenProps<'Item'>) {
     <Button
       label="Edit"
       icon="create-outline"
+      // An offer under way has the main button of its own.
+      variant={item?.passAlong ? 'secondary' : 'primary'}
       size="large"
       onPress={() => navigation.navigate('EditItem', { id })}
     />
@@ -38,19 +42,24 @@ export function ItemScreen({ route, navigation }: ScreenProps<'Item'>) {
 
   return (
     <Screen title={mine ? 'Your item' : 'Item'} onRefresh={query.refetch} footer={footer}>
-      {card && <ItemHero item={card} holder={item && whoHasIt(item, myId)} />}
+      {card && <ItemHero item={card} holder={item && !mine ? whoHasIt(item, myId) : undefined} />}
       <QueryView query={query}>
         {(loaded) => (
           <>
             <PassAlongCard item={loaded} />
+            {mine && <OpenLoans item={loaded} />}
             <ItemFacts item={loaded} mine={mine} />
             {mine && <ItemAudience item={loaded} />}
           </>
         )}
       </QueryView>
       {mine && <ItemLoans itemId={id} />}
-      {mine && item && <PassAlongRow item={item} />}
-      {mine && item && <ShelvingRows item={item} shelving={shelving} />}
+      {mine && item && (
+        <Section title="Manage">
+          <PassAlongRow item={item} />
+          <ShelvingRows item={item} shelving={shelving} />
+        </Section>
+      )}
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ export function LoansScreen({ navigation, route }: TabProps<'Loans'>) {
       scroll={false}
       actions={
         <IconButton
-          icon="briefcase-outline"
+          icon="map-outline"
           label="Trips"
           color="onPrimary"
           onPress={() => navigation.navigate('Trips')}

@@ -1,4 +1,4 @@
-import { absenceOf, presetsFor, suggestedPeriod } from './periods';
+import { absenceOf, extensionsFor, presetsFor, suggestedPeriod } from './periods';
 
 const free = { availability: 'available', dueDate: null };
 const out = { availability: 'on_loan', dueDate: '2027-04-17' };
@@ -20,4 +20,10 @@ test('an item that is out is suggested from the day after it is due', () => {
 test('an overdue item is suggested from today', () => {
   expect(suggestedPeriod(out, '2027-04-20').fromDate).toBe('2027-04-20');
   expect(absenceOf(out, '2027-04-20')).toMatch('was due back');
+});
+
+test('more time counts from the agreed day, or from today once that has passed', () => {
+  const dates = (today) => extensionsFor('2027-04-17', today).map(({ value }) => value);
+  expect(dates('2027-04-12')).toEqual(['2027-04-18', '2027-04-20', '2027-04-24']);
+  expect(dates('2027-04-20')).toEqual(['2027-04-21', '2027-04-23', '2027-04-27']);
 });

@@ -37,6 +37,16 @@ export const presetsFor = (item: AskedItem, today: string): Record<string, Perio
   ...(comesBackOn(item, today) && { 'Once it’s back': suggestedPeriod(item, today) }),
 });
 
+export const earliestExtension = (untilDate: string, today: string): string =>
+  untilDate < today ? today : addDays(untilDate, 1);
+
+/** The later dates that can be picked with one tap. An overdue loan counts from today. */
+export const extensionsFor = (untilDate: string, today: string) =>
+  Object.entries({ 'A day': 1, '3 days': 3, 'A week': 7 }).map(([label, days]) => ({
+    label,
+    value: addDays(untilDate < today ? today : untilDate, days),
+  }));
+
 /** Says that the item is out, and until when. */
 export function absenceOf({ availability, dueDate }: AskedItem, today: string): string | null {
   if (!dueDate) return null;

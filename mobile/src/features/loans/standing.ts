@@ -76,13 +76,17 @@ function lent({ loan, them, item, when }: View): Standing {
 
 function borrowed({ loan, them, item, when }: View): Standing {
   const due = when(loan.untilDate);
-  const step = { next: 'start-return', hint: 'Tap below when you set off to return it.' } as const;
+  const step = {
+    next: 'start-return',
+    hint: `Let ${them} know when you set off to return it.`,
+  } as const;
   // Agreeing to a later date takes back an earlier call for the item.
   const lastWord = loan.events
     .filter(({ kind }) => /asked_back|extension_accepted/.test(kind))
     .at(-1);
   if (lastWord?.kind === 'asked_back') {
-    return { ...step, turn: 'mine', sentence: `${them} would like ${item} back.` };
+    const hint = `It ${loan.overdue ? 'was' : 'is'} due back ${due}. ${step.hint}`;
+    return { ...step, turn: 'mine', sentence: `${them} would like ${item} back.`, hint };
   }
   return loan.overdue
     ? { ...step, turn: 'mine', sentence: `${item} was due back with ${them} ${due}.` }
@@ -145,7 +149,7 @@ export function standingOf(loan: LoanSoFar, today: string): Standing {
     return {
       turn: 'mine',
       sentence: `${them} would like to keep ${view.item} until ${later}.`,
-      hint: `You had agreed on ${formatDate(loan.untilDate)}.`,
+      hint: `The date you agreed was ${formatDate(loan.untilDate)}.`,
       next: 'accept-extension',
       otherwise: 'decline-extension',
     };

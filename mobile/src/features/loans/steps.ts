@@ -47,6 +47,7 @@ interface StepWords {
 export function wordsFor(step: Step, loan: Loan): StepWords {
   const them = partnerIn(loan).displayName;
   const due = formatDate(loan.untilDate);
+  const later = formatDate(loan.extensionDate ?? loan.untilDate);
   const thing = loan.state === 'requested' ? 'request' : 'loan';
   const words: Record<Step, StepWords> = {
     accept: { label: 'Accept', icon: 'checkmark' },
@@ -78,9 +79,9 @@ export function wordsFor(step: Step, loan: Loan): StepWords {
       effect: `It stays due back on ${due} unless ${them} agrees.`,
       submit: 'Send request',
     },
-    'accept-extension': { label: 'Agree to the new date', icon: 'checkmark' },
+    'accept-extension': { label: `Agree to ${later}`, icon: 'checkmark' },
     'decline-extension': {
-      label: 'Keep the agreed date',
+      label: `Keep to ${due}`,
       icon: 'close',
       effect: `${them} will be told that it is still due back on ${due}.`,
       submit: 'Keep the date',

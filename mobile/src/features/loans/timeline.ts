@@ -61,12 +61,16 @@ function awaited(loan: Loan): Line[] {
   });
   const lines: Partial<Record<LoanState, Line[]>> = {
     requested: [
-      loan.acceptBlocked ? { text: 'Not possible for now' } : waitingFor('owner', 'answer'),
+      loan.acceptBlocked
+        ? { text: 'On hold until the item is free' }
+        : waitingFor('owner', 'answer'),
     ],
     accepted: (['owner', 'borrower'] as const)
       .filter((role) => !loan[`${role}Confirmed`])
       .map((role) => waitingFor(role, 'confirm')),
-    handed_off: [{ text: `Due back ${formatDate(loan.untilDate)}` }],
+    handed_off: [
+      { text: `${loan.overdue ? 'Was due' : 'Due'} back ${formatDate(loan.untilDate)}` },
+    ],
     returning: [waitingFor('owner', 'confirm')],
   };
   return lines[loan.state] ?? [];

@@ -41,7 +41,12 @@ export function ItemForm({ title, item, foldId }: ItemFormProps) {
           Check the {listed(atFault)}.
         </Text>
       )}
-      <Button label="Save" changes loading={draft.saving} onPress={draft.save} />
+      <Button
+        label={draft.progress === undefined ? 'Save' : 'Uploading the photo'}
+        changes
+        loading={draft.saving}
+        onPress={draft.save}
+      />
     </>
   );
 

@@ -15,7 +15,10 @@ import { AvailabilityPill } from './AvailabilityPill';
 /** The top of the Item screen. It needs only what the grid already has, and so never waits. */
 export function ItemHero({ item, holder }: { item: ItemCard; holder?: string }) {
   const [enlarged, setEnlarged] = useState(false);
-  const whereabouts = [holder, dueBack(item)].filter(Boolean).join(' · ');
+  const whereabouts =
+    item.availability === 'unavailable'
+      ? 'It can’t be borrowed for now'
+      : [holder, dueBack(item)].filter(Boolean).join(' · ');
 
   return (
     <View className="gap-3">

@@ -15,7 +15,7 @@ import { useRead } from '@/hooks/useRead';
 import { countOf } from '@/services/words';
 import { showToast } from '@/stores/toasts';
 
-import { seenBy } from '../audience';
+import { isPrivate, seenBy } from '../audience';
 import { useShareItems } from '../hooks/useShareItems';
 
 import { NoItems } from './NoItems';
@@ -66,7 +66,8 @@ export function ShareChecklist({ foldId, onDone, onAdd }: ShareChecklistProps) {
                   What should {name} see?
                 </Text>
                 <Text color="muted">
-                  It has {countOf(memberCount, 'member')}, and sees only what you tick.
+                  It has {countOf(memberCount, 'member')}. Whatever you don’t tick stays hidden from
+                  them.
                 </Text>
               </View>
             }
@@ -76,7 +77,11 @@ export function ShareChecklist({ foldId, onDone, onAdd }: ShareChecklistProps) {
                 <Card padded={false}>
                   <CheckboxRow
                     title={item.name}
-                    subtitle={shared ? 'Already shared here' : seenBy(item)}
+                    subtitle={
+                      shared
+                        ? 'Already shared here'
+                        : `Now seen by ${isPrivate(item) ? 'you alone' : seenBy(item)}`
+                    }
                     leading={
                       <Photo
                         path={item.photoPath}

@@ -2,32 +2,31 @@ import type { Loan } from '@folds/contract';
 import { useState, type ReactNode } from 'react';
 
 import { RowGroup } from '@/components/RowGroup';
-import { Section } from '@/components/Section';
 import { SettingRow } from '@/components/SettingRow';
 import { today } from '@/services/dates';
 
 import { standingOf } from '../standing';
-import { stepsOn, wordsFor, type Step } from '../steps';
+import { stepsOn, wordsFor } from '../steps';
 
 import { AskAgain } from './AskAgain';
 import { LoanFacts } from './LoanFacts';
 import { NextStep } from './NextStep';
 import { StandingCard } from './StandingCard';
-import { StepSheet } from './StepSheet';
+import { StepSheet, type PickedStep } from './StepSheet';
 import { Timeline } from './Timeline';
 
 interface LoanDetailProps {
   loan: Loan;
   /** Drawn straight under where things stand. */
   warning?: ReactNode;
-  /** Drawn last, with the lesser steps. */
+  /** Drawn last. */
   more?: ReactNode;
 }
 
 export function LoanDetail({ loan, warning, more }: LoanDetailProps) {
   // The step stays while its sheet slides away.
-  const [sheet, setSheet] = useState<{ step: Step; note?: string; open: boolean }>();
-  const pick = (step: Step, note?: string) => setSheet({ step, note, open: true });
+  const [sheet, setSheet] = useState<PickedStep & { open: boolean }>();
+  const pick = (picked: PickedStep) => setSheet({ ...picked, open: true });
 
   const standing = standingOf(loan, today());
   const { next, otherwise } = standing;
@@ -40,19 +39,17 @@ export function LoanDetail({ loan, warning, more }: LoanDetailProps) {
         {loan.canAskAgain && loan.itemId && <AskAgain itemId={loan.itemId} />}
       </StandingCard>
       {warning}
+      {lesser.length > 0 && (
+        <RowGroup>
+          {lesser.map((step) => {
+            const { label, icon, destructive } = wordsFor(step, loan);
+            const row = { title: label, icon, destructive };
+            return <SettingRow key={step} {...row} changes onPress={() => pick({ step })} />;
+          })}
+        </RowGroup>
+      )}
       {loan.events.length > 0 && <Timeline loan={loan} />}
       <LoanFacts loan={loan} />
-      {lesser.length > 0 && (
-        <Section title="Change of plan?">
-          <RowGroup>
-            {lesser.map((step) => {
-              const { label, icon, destructive } = wordsFor(step, loan);
-              const row = { title: label, icon, destructive };
-              return <SettingRow key={step} {...row} changes onPress={() => pick(step)} />;
-            })}
-          </RowGroup>
-        </Section>
-      )}
       {more}
       {sheet && (
         <StepSheet {...sheet} loan={loan} onClose={() => setSheet({ ...sheet, open: false })} />

@@ -1,4 +1,5 @@
 import type { Loan } from '@folds/contract';
+import { useNavigation } from '@react-navigation/native';
 
 import { Avatar } from '@/components/Avatar';
 import { Row } from '@/components/Row';
@@ -6,28 +7,37 @@ import { RowGroup } from '@/components/RowGroup';
 import { SettingRow } from '@/components/SettingRow';
 import { formatDate } from '@/services/dates';
 
-import { partnerIn } from '../status';
+import { isOver, partnerIn } from '../status';
 
 export function LoanFacts({ loan }: { loan: Loan }) {
+  const navigation = useNavigation();
   const { displayName, avatarPath } = partnerIn(loan);
   const role = loan.role === 'owner' ? 'Borrower' : 'Owner';
+  // Once a loan is over, its item may have changed hands or gone out of sight.
+  const id = isOver(loan) ? null : loan.itemId;
   return (
     <RowGroup>
       {loan.careNote ? (
         <SettingRow icon="heart-outline" title="Care note" subtitle={loan.careNote} />
       ) : null}
-      <SettingRow icon="calendar-outline" title="From" value={formatDate(loan.fromDate)} />
       <SettingRow
-        icon="flag-outline"
+        icon="calendar-outline"
         tone={loan.overdue ? 'danger' : 'brand'}
-        title="Until"
-        value={formatDate(loan.untilDate)}
+        title="Dates"
+        subtitle={[...new Set([loan.fromDate, loan.untilDate])].map(formatDate).join(' to ')}
       />
       <Row
         leading={<Avatar name={displayName} path={avatarPath} size={36} />}
         title={displayName}
         subtitle={loan.foldName ? `${role} · ${loan.foldName}` : role}
       />
+      {id && (
+        <SettingRow
+          icon="cube-outline"
+          title="See the item"
+          onPress={() => navigation.navigate('Item', { id })}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Photo } from '@/components/Photo';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { formatDateRange, today } from '@/services/dates';
+import { formatDate, formatDateRange, today } from '@/services/dates';
 
 import { standingOf } from '../standing';
 import { partnerIn, statusOf } from '../status';
@@ -17,6 +17,10 @@ export function LoanRow({ loan }: { loan: LoanSummary }) {
   const navigation = useNavigation();
   const { turn } = standingOf({ ...loan, events: [] }, today());
   const partner = `${loan.role === 'owner' ? 'To' : 'From'} ${partnerIn(loan).displayName}`;
+  const dates =
+    loan.state === 'handed_off'
+      ? `due ${formatDate(loan.untilDate)}`
+      : formatDateRange(loan.fromDate, loan.untilDate);
   return (
     <Card padded={false} onPress={() => navigation.navigate('Loan', { id: loan.id })}>
       <View className="flex-row items-center gap-3 p-3">
@@ -26,7 +30,7 @@ export function LoanRow({ loan }: { loan: LoanSummary }) {
             {loan.itemName}
           </Text>
           <Text variant="detail">
-            {partner} · {formatDateRange(loan.fromDate, loan.untilDate)}
+            {partner} · {dates}
           </Text>
           <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <Pill {...statusOf(loan)} />

@@ -23,7 +23,7 @@ function TripsLink() {
   return (
     <Card padded={false}>
       <SettingRow
-        icon="briefcase-outline"
+        icon="map-outline"
         title="Pack for a trip"
         onPress={() => navigation.navigate('Trips')}
       />

@@ -4,11 +4,13 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
 import { useStepForm } from '../hooks/useStepForm';
 import { stepsOn, wordsFor, type Step } from '../steps';
 
 import { NoteField } from './NoteField';
+import type { PickedStep } from './StepSheet';
 
 /** The following step appears under the same finger, so a double tap must not take it too. */
 const settleMs = 600;
@@ -18,19 +20,27 @@ interface NextStepProps {
   step: Step;
   otherwise?: Step;
   /** A note that was already typed goes along with the other answer. */
-  onPick: (step: Step, note: string) => void;
+  onPick: (picked: PickedStep) => void;
 }
 
 /** The one large button. A note is there for whoever wants one, and in nobody else's way. */
 export function NextStep({ loan, step, otherwise, onPick }: NextStepProps) {
   const [noting, setNoting] = useState(false);
-  const { control, typedNote, sending, send } = useStepForm(loan, step, () => setNoting(false));
+  const { control, typedNote, hasNote, clear, sending, send } = useStepForm(loan, step, () =>
+    setNoting(false)
+  );
+  useLeaveGuard(hasNote);
 
   const [settledStep, setSettledStep] = useState(step);
   useEffect(() => {
     const timer = setTimeout(() => setSettledStep(step), settleMs);
     return () => clearTimeout(timer);
   }, [step]);
+
+  function dropNote() {
+    clear();
+    setNoting(false);
+  }
 
   const allowed = stepsOn(loan).includes(step);
   const { label, icon } = wordsFor(step, loan);
@@ -54,7 +64,7 @@ export function NextStep({ loan, step, otherwise, onPick }: NextStepProps) {
           label={wordsFor(otherwise, loan).label}
           variant="secondary"
           changes
-          onPress={() => onPick(otherwise, typedNote())}
+          onPress={() => onPick({ step: otherwise, note: typedNote(), onTaken: dropNote })}
         />
       )}
       {allowed && !noting && (

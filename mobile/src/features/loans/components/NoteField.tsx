@@ -2,12 +2,12 @@ import { limits, type Loan } from '@folds/contract';
 
 import { FormTextField } from '@/components/FormTextField';
 
-import type { useStepForm } from '../hooks/useStepForm';
+import type { StepControl } from '../hooks/useStepForm';
 import { partnerIn } from '../status';
 
 interface NoteFieldProps {
   loan: Loan;
-  control: ReturnType<typeof useStepForm>['control'];
+  control: StepControl;
   autoFocus?: boolean;
 }
 

@@ -2,48 +2,39 @@ import type { Loan } from '@folds/contract';
 import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { FormDateField } from '@/components/FormDateField';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 
 import { useStepForm } from '../hooks/useStepForm';
 import { wordsFor, type Step } from '../steps';
 
+import { ExtensionFields } from './ExtensionFields';
 import { NoteField } from './NoteField';
 
-interface StepProps {
-  loan: Loan;
+export interface PickedStep {
   step: Step;
   note?: string;
+  onTaken?: () => void;
+}
+
+interface StepProps extends PickedStep {
+  loan: Loan;
   onClose: () => void;
 }
 
-function StepForm({
-  loan,
-  step,
-  note,
-  onClose,
-  onDirty,
-}: StepProps & { onDirty(dirty: boolean): void }) {
-  const { control, earliestExtension, hasNote, sending, send } = useStepForm(
-    loan,
-    step,
-    onClose,
-    note
-  );
+function StepForm(props: StepProps & { onDirty(dirty: boolean): void }) {
+  const { loan, step, note, onTaken, onClose, onDirty } = props;
+  const finish = () => {
+    onTaken?.();
+    onClose();
+  };
+  const { control, hasNote, sending, send } = useStepForm(loan, step, finish, note);
   useEffect(() => onDirty(hasNote), [onDirty, hasNote]);
   const { label, effect, submit = label, destructive } = wordsFor(step, loan);
   return (
     <>
       <Text color="muted">{effect}</Text>
-      {step === 'ask-extension' && (
-        <FormDateField
-          control={control}
-          name="untilDate"
-          label="Keep it until"
-          min={earliestExtension}
-        />
-      )}
+      {step === 'ask-extension' && <ExtensionFields loan={loan} control={control} />}
       <NoteField loan={loan} control={control} />
       <Button
         label={submit}

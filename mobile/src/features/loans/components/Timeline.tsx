@@ -41,7 +41,7 @@ function Happening({ text, at, note }: Line) {
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <Text variant="detail" color={at ? 'ink' : 'muted'} className="shrink">
+        <Text variant="detail" color={at ? 'ink' : 'muted'} className="shrink grow basis-[8rem]">
           {text}
         </Text>
         {at && <Text variant="caption">{formatDateTime(at)}</Text>}
@@ -64,7 +64,7 @@ export function Timeline({ loan }: { loan: Loan }) {
                 <Marker progress={progress} number={index + 1} />
                 {!last && <View className="my-1 w-0.5 flex-1 rounded-full bg-line" />}
               </View>
-              <View className={clsx('flex-1 gap-1.5 pt-0.5', !last && 'pb-5')}>
+              <View className={clsx('flex-1 gap-2.5 pt-0.5', !last && 'pb-5')}>
                 <Text variant="strong" color={progress === 'ahead' ? 'muted' : 'ink'}>
                   {title}
                 </Text>

@@ -4,8 +4,9 @@ import { useForm } from 'react-hook-form';
 
 import { tray } from '@/features/notifications/tray';
 import { useChange } from '@/hooks/useChange';
-import { addDays, today } from '@/services/dates';
+import { today } from '@/services/dates';
 
+import { extensionsFor } from '../periods';
 import { endpoints, type Step } from '../steps';
 
 const stepForm = stepInput.extend({ untilDate: calendarDate.optional() });
@@ -17,10 +18,10 @@ const outcomes: Partial<Record<Step, 'back' | 'lost'>> = {
 
 /** Takes one step, with its optional note and, for an extension, its date. */
 export function useStepForm(loan: Loan, step: Step, onTaken: () => void, note = '') {
-  const earliestExtension = loan.untilDate < today() ? today() : addDays(loan.untilDate, 1);
+  const [soonest] = extensionsFor(loan.untilDate, today());
   const form = useForm({
     resolver: zodResolver(stepForm),
-    defaultValues: { note, ...(step === 'ask-extension' && { untilDate: earliestExtension }) },
+    defaultValues: { note, ...(step === 'ask-extension' && { untilDate: soonest?.value }) },
   });
   const change = useChange(endpoints[step], { updates: api.getLoan, form });
 
@@ -32,8 +33,8 @@ export function useStepForm(loan: Loan, step: Step, onTaken: () => void, note = 
 
   return {
     control: form.control,
-    earliestExtension,
     typedNote: () => form.getValues('note') ?? '',
+    clear: () => form.reset(),
     hasNote: Boolean(form.formState.dirtyFields.note),
     sending: change.isPending,
     send: form.handleSubmit((values) => {
@@ -42,3 +43,5 @@ export function useStepForm(loan: Loan, step: Step, onTaken: () => void, note = 
     }),
   };
 }
+
+export type StepControl = ReturnType<typeof useStepForm>['control'];
