@@ -1,4 +1,5 @@
 import { getActionFromState, getPathFromState } from '@react-navigation/native';
+import { InteractionManager, Platform } from 'react-native';
 import { z } from 'zod';
 
 import { announcePasswordChange, notePasswordChange } from '@/features/account/changePassword';
@@ -22,6 +23,10 @@ import { homePath, linking, pathIn, stateAt } from './linking';
 
 // Once a schema is warm, zod would try to compile it with `eval`, which the web app's policy forbids.
 z.config({ jitless: true });
+
+// A list on the web draws further rows only when the browser is idle, which a busy one never is.
+// Given a deadline, it uses a timer instead.
+if (Platform.OS === 'web') InteractionManager.setDeadline(50);
 
 onSignOut(forgetPhotos);
 onSignOut(() => {
