@@ -100,9 +100,12 @@ test('a note that is typed before declining goes with the answer', async ({
   const [ada, ben] = await Promise.all([newPerson('Ada'), newAccount('Ben')]);
   const loan = await (await drillAmong(ada, ben)).ask(ben);
 
-  await ada.open(`/loans/${loan.id}`);
+  await ada.open(`/items/${loan.itemId}`);
+  await button(ada.page, /Ben.*Asks to borrow it/).click();
   await button(ada.page, 'Add a note').click();
   await ada.page.getByLabel('Note for Ben').fill('I need it myself');
+  await button(ada.page, 'Back').click();
+  await button(ada.page, 'Keep editing').click();
   await button(ada.page, 'Decline').click();
   await button(ada.page, 'Decline request').click();
   await expectStanding(ada.page, 'You declined this request.');
@@ -134,6 +137,8 @@ test('the borrower asks to keep it longer, and the owner agrees', async ({ newPe
 
   await ben.open(`/loans/${loan.id}`);
   await button(ben.page, 'Ask to keep it longer').click();
+  await ben.page.getByRole('radio', { name: 'A week' }).click();
+  await expect(ben.page.getByLabel('Keep it until')).toHaveValue(dayIn(11));
   await ben.page.getByLabel('Keep it until').fill(dayIn(2));
   await button(ben.page, 'Send request').click();
   await expect(ben.page.getByText('Pick a day after the agreed one.')).toBeVisible();

@@ -8,14 +8,15 @@ import { showToast } from '@/stores/toasts';
 
 export function JoinScreen({ navigation, route }: ScreenProps<'Join'>) {
   const { data: myFolds } = useMyFolds();
-  const hasItems = useHasItems();
+  const { findOut } = useHasItems();
 
-  function enter({ id, name }: Fold) {
+  async function enter({ id, name }: Fold) {
     const isNew = !myFolds?.some((fold) => fold.id === id);
+    const offerToShare = isNew && (await findOut());
     const message = isNew ? `Welcome to ${name}.` : `You’re already in ${name}.`;
     showToast({ message, tone: 'success' });
     navigation.replace('Fold', { id });
-    if (isNew && hasItems) navigation.navigate('ShareItems', { foldId: id });
+    if (offerToShare) navigation.navigate('ShareItems', { foldId: id });
   }
 
   return <JoinFold linkedCode={route.params?.code} onJoined={enter} />;
