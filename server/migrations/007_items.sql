@@ -66,8 +66,9 @@ create policy owner_deletes on items for delete using (owner_id = (select me()) 
 
 alter table item_visibility enable row level security;
 grant select, insert (item_id, fold_id), delete on item_visibility to folds_member;
+-- Not `= any`, which the planner would take for a rare match, and so sort a Fold to find one page.
 create policy owner_and_fold_see on item_visibility for select
-using (owner_id = (select me()) or (not hidden and fold_id = any ((select my_folds())::uuid[])));
+using (array_position((select my_folds()), fold_id) is not null and (not hidden or owner_id = (select me())));
 create policy owner_shares on item_visibility for insert with check (owner_id = (select me()));
 create policy owner_unshares on item_visibility for delete using (owner_id = (select me()));
 

@@ -21,15 +21,21 @@ interface Filters {
 
 /** The busiest query of all, so the database writes the page's JSON and the server passes it on. */
 const gridPage = statement((db, { foldId, patterns, available, ...span }: Filters & Span) => {
-  const listed = db
-    .selectFrom('itemVisibility')
-    .innerJoin('itemCards as card', 'card.id', 'itemId')
-    .select([...cardColumns, 'listedAt'])
-    .select(sql`row_number() over (order by listed_at desc, item_id desc)`.as('place'))
-    .where('foldId', '=', foldId)
-    .where(sql<boolean>`not hidden`)
+  // The limit keeps this a lookup for each listing in turn, which stops once the page is full.
+  const card = db
+    .selectFrom('itemCards as card')
+    .select(cardColumns)
+    .where(sql<boolean>`id = item_id`)
     .where(nameMatches(patterns))
     .$if(available === true, (query) => query.where('availability', '=', 'available'))
+    .limit(sql.lit(1));
+  const listed = db
+    .selectFrom('itemVisibility')
+    .crossJoinLateral(card.as('card'))
+    .selectAll('card')
+    .select(['listedAt', sql`row_number() over (order by listed_at desc, item_id desc)`.as('place')])
+    .where('foldId', '=', foldId)
+    .where(sql<boolean>`not hidden`)
     .$call(newestFirst(span, 'listedAt', 'itemId'));
 
   const { limit } = span;
