@@ -2,6 +2,8 @@
 -- it the columns that it needs, and row policies decide which rows. The account that runs these
 -- migrations owns the tables and so passes the policies, as do `security definer` functions.
 --
+-- A function that reads a table is in PL/pgSQL, which keeps its plans. One in SQL plans each time.
+--
 -- Locks are taken in this order: the caller's account, Folds, items, then a loan or its incident.
 -- Several of one kind are taken in order of id.
 

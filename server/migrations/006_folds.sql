@@ -36,8 +36,10 @@ begin
   return array(select fold_id from memberships where user_id = me());
 end $$;
 
-create function i_administer(fold uuid) returns boolean language sql stable
-return exists (select from folds where id = fold and admin_id = me());
+create function i_administer(fold uuid) returns boolean language plpgsql stable as $$
+begin
+  return exists (select from folds where id = fold and admin_id = me());
+end $$;
 
 alter table folds enable row level security;
 grant select, insert (id, name, kind), update (name, kind, admin_id), delete on folds to folds_member;

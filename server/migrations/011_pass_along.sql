@@ -25,8 +25,10 @@ create table pass_claims (
 create index on pass_claims (claimant_id, fold_id);
 create unique index one_chosen_claim on pass_claims (item_id) where chosen;
 
-create function i_offer(item uuid) returns boolean language sql stable
-return exists (select from pass_offers where item_id = item and owner_id = me());
+create function i_offer(item uuid) returns boolean language plpgsql stable as $$
+begin
+  return exists (select from pass_offers where item_id = item and owner_id = me());
+end $$;
 grant execute on function i_offer to folds_member;
 
 alter table pass_offers enable row level security;
