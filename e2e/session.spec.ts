@@ -26,7 +26,7 @@ test('signing out leaves nothing for the next person', async ({ newPerson, newAc
   await open();
   await expect.poll(() => stored(page)).toContain('Adalheid');
 
-  const revoked = page.waitForResponse((response) => response.request().method() === 'DELETE');
+  const revoked = page.waitForResponse('/auth/revoke');
   await signOut(page);
   expect((await revoked).status()).toBe(204);
   await expect.poll(() => stored(page)).not.toMatch(/Adalheid|Token/);
