@@ -2,20 +2,22 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 
-import { onTestFinished, vi } from 'vitest';
+import { onTestFinished } from 'vitest';
 
+import { build } from '../../scripts/lib/build.js';
 import { packagePath } from '../src/platform/package';
 
-/** The `folds` command as a process of its own, which ends with the test. */
-function spawnFolds(settings: object, ...words: string[]) {
-  const args = ['--import', 'tsx', packagePath('server/src/cli/main.ts'), ...words];
-  const child = spawn(process.execPath, args, { env: { PORT: '0', ...settings } });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  return child;
-}
+import { startListening } from './listening';
 
+await build({ serverOnly: true });
+
+/** The built command. No process here lives long enough to gain from optimising the database. */
+const folds = ['--liftoff-only', packagePath('dist', 'folds.js')];
+
+/** Runs `folds` to its end. */
 export async function runFolds(settings: object, ...words: string[]) {
-  const child = spawnFolds(settings, ...words);
+  const child = spawn(process.execPath, [...folds, ...words], { env: { PORT: '0', ...settings } });
+  onTestFinished(() => void child.kill('SIGKILL'));
   const [output, message, [code]] = await Promise.all([
     text(child.stdout),
     text(child.stderr),
@@ -24,16 +26,9 @@ export async function runFolds(settings: object, ...words: string[]) {
   return { output, message, code };
 }
 
-/** `folds serve`, once it has said that it is ready. */
+/** `folds serve`, once it has said that it is ready. It ends with the test. */
 export async function startFolds(settings: object) {
-  const child = spawnFolds(settings, 'serve');
-  let output = '';
-  for (const stream of [child.stdout, child.stderr])
-    stream.on('data', (chunk) => (output += chunk));
-  const ready = () => {
-    if (child.exitCode !== null) throw new Error(output);
-    return /Folds is ready at (http:\/\/127\.0\.0\.1:\d+)\/app/.exec(output);
-  };
-  const [, origin] = await vi.waitUntil(ready, { timeout: 90_000 });
-  return { child, origin, output };
+  const server = await startListening([...folds, 'serve'], { PORT: '0', ...settings });
+  onTestFinished(() => server.stop('SIGKILL'));
+  return server;
 }
