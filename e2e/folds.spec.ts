@@ -1,24 +1,12 @@
 import { button, expect, signUp, test, title, toast } from './support';
+import { foldOf, itemIn, on } from './support/lending';
 
-const on = ({ id }) => ({ params: { id } });
 const confirmIn = (page, name) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true });
 const openMembers = (page) => page.getByRole('tab', { name: 'Members' }).click();
 const shownCode = (page) => page.getByText(/^\w{4}-\w{4}$/);
 
-async function mapleStreet(admin, ...members) {
-  const fold = await admin.call('createFold', {
-    body: { name: 'Maple Street', kind: 'neighbors' },
-  });
-  const { code } = await admin.call('createInvite', on(fold));
-  for (const member of members) await member.call('joinFold', { body: { code } });
-  return { id: fold.id, code };
-}
-
-async function list(owner, name, ...folds) {
-  const photoPath = await owner.uploadPhoto(name);
-  await owner.call('createItem', { body: { name, photoPath, foldIds: folds.map(({ id }) => id) } });
-}
+const mapleStreet = (admin, ...members) => foldOf(admin, 'Maple Street', ...members);
 
 async function join(page, text) {
   await page.getByLabel('Invite code').fill(text);
@@ -105,8 +93,8 @@ test('someone who is removed while looking lands on Home, and the Fold is forgot
 }) => {
   const [ada, ben] = [await newPerson('Ada'), await newPerson('Ben')];
   const fold = await mapleStreet(ada, ben);
-  await list(ada, 'Ladder', fold);
-  await list(ben, 'Tent', fold);
+  await itemIn(ada, 'Ladder', fold);
+  await itemIn(ben, 'Tent', fold);
   const stored = () => ben.page.evaluate(() => localStorage.getItem('folds.cache'));
   await ben.open(`/folds/${fold.id}`);
   await expect.poll(stored).toContain('Ladder');
@@ -131,7 +119,7 @@ test('an admin hands over and leaves, and the last member is told that leaving d
 }) => {
   const [ada, ben] = [await newPerson('Ada'), await newPerson('Ben')];
   const fold = await mapleStreet(ada, ben);
-  await list(ada, 'Ladder', fold);
+  await itemIn(ada, 'Ladder', fold);
   const { page } = ada;
   await ada.open(`/folds/${fold.id}`);
   await openMembers(page);
@@ -160,7 +148,7 @@ test('an admin renames a Fold, then deletes it knowing what follows', async ({
 }) => {
   const [ada, ben] = [await newPerson('Ada'), await newAccount('Ben')];
   const fold = await mapleStreet(ada, ben);
-  await list(ben, 'Tent', fold);
+  await itemIn(ben, 'Tent', fold);
   const { page } = ada;
   await ada.open(`/folds/${fold.id}/settings`);
   await button(page, 'Edit name and kind').click();

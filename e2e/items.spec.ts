@@ -3,7 +3,7 @@ import { limits } from '@folds/contract';
 import { photos } from '../server/test/photos';
 
 import { button, choosePhoto, expect, test, title, toast } from './support';
-import { drillAmong, on } from './support/lending';
+import { drillAmong, foldOf, itemIn, on } from './support/lending';
 
 const tile = (page, name) => page.getByRole('button', { name: `${name}, Available` });
 const checkbox = (page, name) => page.getByRole('checkbox', { name });
@@ -18,20 +18,6 @@ async function expectWholePhoto(page, size) {
     .poll(() => photo.evaluate((img) => [img.naturalWidth, img.naturalHeight]))
     .toEqual(size);
   await button(page, 'Close').click();
-}
-
-async function foldOf(admin, name, ...members) {
-  const fold = await admin.call('createFold', { body: { name, kind: 'neighbors' } });
-  const { code } = await admin.call('createInvite', on(fold));
-  for (const member of members) await member.call('joinFold', { body: { code } });
-  return fold;
-}
-
-async function itemIn(owner, name, ...folds) {
-  const photoPath = await owner.uploadPhoto(name);
-  return owner.call('createItem', {
-    body: { name, photoPath, foldIds: folds.map(({ id }) => id) },
-  });
 }
 
 test('check 3: an item listed in one Fold is absent for someone in another', async ({
