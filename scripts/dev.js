@@ -3,7 +3,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import net from 'node:net';
 import path from 'node:path';
 
 import { createDevProxy } from './lib/dev-proxy.js';
@@ -13,14 +12,6 @@ import { fail, quietExpo, root, say, stopWithParent } from './lib/run.js';
 const host = process.env.HOST || '127.0.0.1';
 const port = Number(process.env.PORT || 8787);
 const metro = Number(process.env.RCT_METRO_PORT || 8081);
-
-async function freePort() {
-  const probe = net.createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = /** @type {net.AddressInfo} */ (probe.address());
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /**
  * Runs a package's command for as long as this script runs, and no longer.
@@ -43,7 +34,8 @@ function start(folder, command, args, env, stdout) {
 }
 
 install();
-const api = await freePort();
+const { default: getPort } = await import('get-port');
+const api = await getPort();
 await once(createDevProxy({ api, metro }).listen(port, host), 'listening').catch(() =>
   fail(`Could not listen on ${host}:${port}: set PORT to a free port.`)
 );

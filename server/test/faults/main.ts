@@ -34,9 +34,9 @@ const proofs = {
     const load = await startLoad(server);
     for (const mode of ['fast', 'immediate', 'fast', 'immediate']) {
       await load.progress(100);
-      postgres.control('stop', '-m', mode);
+      postgres.stop(mode);
       await sleep(500);
-      postgres.control('start');
+      postgres.start();
     }
     await load.progress(100);
     return `4 restarts; ${await survived(load, server, '503')}`;
