@@ -1,8 +1,8 @@
+import { failure } from '@/services/errors';
 import { useOnline } from '@/stores/connection';
 import { showToast } from '@/stores/toasts';
 
-const explainOffline = () =>
-  showToast({ message: 'You’re offline. Reconnect to make changes.', tone: 'warning' });
+const explainOffline = () => showToast({ message: failure('offline').message, tone: 'warning' });
 
 /** Stops actions that change the server's data while offline, and says why. */
 export function useChangeGuard(changes = true) {

@@ -13,4 +13,6 @@ export const useToasts = create<{ current: ToastMessage | null }>(() => ({ curre
 
 export const showToast = (toast: ToastMessage) => useToasts.setState({ current: { ...toast } });
 
+export const showSuccess = (message: string) => showToast({ message, tone: 'success' });
+
 export const hideToast = () => useToasts.setState({ current: null });

@@ -4,7 +4,7 @@ import { JoinFold } from '@/features/folds/components/JoinFold';
 import { useHasItems } from '@/features/folds/hooks/useHasItems';
 import { useMyFolds } from '@/features/folds/hooks/useMyFolds';
 import type { ScreenProps } from '@/services/routes';
-import { showToast } from '@/stores/toasts';
+import { showSuccess } from '@/stores/toasts';
 
 export function JoinScreen({ navigation, route }: ScreenProps<'Join'>) {
   const { data: myFolds } = useMyFolds();
@@ -14,7 +14,7 @@ export function JoinScreen({ navigation, route }: ScreenProps<'Join'>) {
     const isNew = !myFolds?.some((fold) => fold.id === id);
     const offerToShare = isNew && (await findOut());
     const message = isNew ? `Welcome to ${name}.` : `You’re already in ${name}.`;
-    showToast({ message, tone: 'success' });
+    showSuccess(message);
     navigation.replace('Fold', { id });
     if (offerToShare) navigation.navigate('ShareItems', { foldId: id });
   }

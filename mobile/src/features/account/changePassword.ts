@@ -4,7 +4,7 @@ import { openAuthPage, returnUrl } from '@/features/auth/authPages';
 import { secret } from '@/services/secrets';
 import { serverUrl } from '@/stores/server';
 import { currentSession } from '@/stores/session';
-import { showToast } from '@/stores/toasts';
+import { showSuccess } from '@/stores/toasts';
 
 /** Stored, because a browser loads the app afresh on its way back from the server's page. */
 const unannounced = secret<true>('folds.password-changed');
@@ -31,5 +31,5 @@ export async function notePasswordChange(link: string): Promise<void> {
 export async function announcePasswordChange(): Promise<void> {
   if (!(await unannounced.read())) return;
   await unannounced.erase();
-  showToast({ message: 'Password changed. Your other devices are signed out.', tone: 'success' });
+  showSuccess('Password changed. Your other devices are signed out.');
 }

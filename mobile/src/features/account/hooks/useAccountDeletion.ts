@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { useChange } from '@/hooks/useChange';
 import { useRead } from '@/hooks/useRead';
 import { endSession } from '@/services/session';
-import { showToast } from '@/stores/toasts';
+import { showSuccess } from '@/stores/toasts';
 
 const confirmation = z.object({
   word: z.string().regex(/^\s*DELETE\s*$/i, 'Type the word DELETE to go ahead.'),
@@ -14,7 +14,7 @@ const confirmation = z.object({
 
 async function sayGoodbye(): Promise<void> {
   await endSession();
-  showToast({ message: 'Your account has been deleted.', tone: 'success' });
+  showSuccess('Your account has been deleted.');
 }
 
 export function useAccountDeletion() {

@@ -2,7 +2,7 @@ import { api } from '@folds/contract';
 
 import { useChange } from '@/hooks/useChange';
 import { useMe } from '@/hooks/useMe';
-import { showToast } from '@/stores/toasts';
+import { showSuccess } from '@/stores/toasts';
 
 import { askToDelete, askToLeave } from '../consequences';
 
@@ -24,7 +24,7 @@ export function useExitFold(id: string, way: keyof typeof exits) {
 
   function finish(name: string) {
     returnHome();
-    showToast({ message: `${done} ${name}.`, tone: 'success' });
+    showSuccess(`${done} ${name}.`);
   }
 
   return {

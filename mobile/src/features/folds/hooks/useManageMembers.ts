@@ -2,14 +2,14 @@ import { api, type Member } from '@folds/contract';
 
 import { useChange } from '@/hooks/useChange';
 import { confirm } from '@/stores/dialogs';
-import { showToast } from '@/stores/toasts';
+import { showSuccess } from '@/stores/toasts';
 
 import { askToHandOver, askToRemove } from '../consequences';
 
 import { useConfirmDeparture } from './useConfirmDeparture';
 
 const announce = (message: string) => ({
-  onSuccess: () => showToast({ message, tone: 'success' }),
+  onSuccess: () => showSuccess(message),
 });
 
 /** What an admin can do to a member. Each asks first. */

@@ -13,7 +13,7 @@ import { Text } from '@/components/Text';
 import { usePages } from '@/hooks/usePages';
 import { useRead } from '@/hooks/useRead';
 import { countOf } from '@/services/words';
-import { showToast } from '@/stores/toasts';
+import { showSuccess } from '@/stores/toasts';
 
 import { isPrivate, seenBy } from '../audience';
 import { useShareItems } from '../hooks/useShareItems';
@@ -41,7 +41,7 @@ export function ShareChecklist({ foldId, onDone, onAdd }: ShareChecklistProps) {
       { params, body: { itemIds } },
       {
         onSuccess({ name }) {
-          showToast({ message: `${things} shared with ${name}.`, tone: 'success' });
+          showSuccess(`${things} shared with ${name}.`);
           onDone();
         },
       }

@@ -9,7 +9,7 @@ import { photoDraft } from '@/features/media/picking';
 import { tray } from '@/features/notifications/tray';
 import { useChange } from '@/hooks/useChange';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { showToast } from '@/stores/toasts';
+import { showSuccess } from '@/stores/toasts';
 
 import { askToUntick } from '../consequences';
 
@@ -42,7 +42,7 @@ export function useItemForm(folds: Fold[], item?: Item) {
   const update = useChange(api.updateItem, { updates: api.getItem, form });
 
   function onSuccess({ name }: Item) {
-    showToast({ message: item ? 'Changes saved.' : `${name} is listed.`, tone: 'success' });
+    showSuccess(item ? 'Changes saved.' : `${name} is listed.`);
     leave(() => navigation.goBack());
     // A listed item can be asked for, so the reason for notifications is plain.
     if (!item) void tray.offer();

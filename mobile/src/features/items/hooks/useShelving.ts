@@ -1,7 +1,7 @@
 import { api, type Item } from '@folds/contract';
 
 import { useChange } from '@/hooks/useChange';
-import { showToast } from '@/stores/toasts';
+import { showSuccess } from '@/stores/toasts';
 
 import { seenBy } from '../audience';
 import { askToArchive, askToDelete } from '../consequences';
@@ -9,7 +9,6 @@ import { askToArchive, askToDelete } from '../consequences';
 import { useConfirmOnItem } from './useConfirmOnItem';
 
 const on = ({ id }: Item) => ({ params: { id } });
-const say = (message: string) => showToast({ message, tone: 'success' });
 
 /** Archives, restores and deletes, asking first wherever something would be lost. */
 export function useShelving(onDeleted?: () => void) {
@@ -20,20 +19,22 @@ export function useShelving(onDeleted?: () => void) {
 
   const archive = (item: Item) =>
     confirmOnItem(item.id, askToArchive, () =>
-      archiving.mutate(on(item), { onSuccess: () => say('Archived. Only you can see it now.') })
+      archiving.mutate(on(item), {
+        onSuccess: () => showSuccess('Archived. Only you can see it now.'),
+      })
     );
 
   const restore = (item: Item) =>
     restoring.mutate(on(item), {
       onSuccess: (restored) =>
-        say(restored.folds.length > 0 ? `Back in ${seenBy(restored)}.` : 'Restored.'),
+        showSuccess(restored.folds.length > 0 ? `Back in ${seenBy(restored)}.` : 'Restored.'),
     });
 
   const remove = (item: Item) =>
     confirmOnItem(item.id, askToDelete, () =>
       deleting.mutate(on(item), {
         onSuccess() {
-          say(`${item.name} is deleted.`);
+          showSuccess(`${item.name} is deleted.`);
           onDeleted?.();
         },
       })

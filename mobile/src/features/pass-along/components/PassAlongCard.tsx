@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { IconSquare } from '@/components/IconSquare';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { showToast } from '@/stores/toasts';
+import { showSuccess } from '@/stores/toasts';
 
 import { standingForMember, standingForOwner } from '../standing';
 
@@ -23,7 +23,7 @@ export function PassAlongCard({ item }: { item: Item }) {
 
   function onReceived() {
     setReceiving(false);
-    showToast({ message: `${item.name} is yours now.`, tone: 'success' });
+    showSuccess(`${item.name} is yours now.`);
   }
 
   return (

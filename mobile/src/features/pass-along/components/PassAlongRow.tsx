@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { RowGroup } from '@/components/RowGroup';
 import { SettingRow } from '@/components/SettingRow';
 import { Sheet } from '@/components/Sheet';
-import { showToast } from '@/stores/toasts';
+import { showSuccess } from '@/stores/toasts';
 
 import { OfferForm } from './OfferForm';
 
@@ -16,7 +16,7 @@ export function PassAlongRow({ item }: { item: Item }) {
 
   function onOffered() {
     setOpen(false);
-    showToast({ message: `${item.name} is on offer.`, tone: 'success' });
+    showSuccess(`${item.name} is on offer.`);
   }
 
   return (
