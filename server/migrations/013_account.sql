@@ -21,6 +21,16 @@ for each row execute function note_namer();
 create index on loans (fold_id);
 create index on notifications (fold_id) where subject is not null;
 
+-- The strings in a JSON answer that are as long as an id, so that finding the answers that mention
+-- someone never reads everyone else's.
+create function ids_in(answer text) returns text[] language plpgsql immutable strict cost 1000 as $$
+begin
+  return array(select part from unnest(string_to_array(answer, '"')) part where octet_length(part) = 36);
+end $$;
+grant execute on function ids_in to folds_member;
+create index on idempotency_keys using gin (ids_in(answer)) with (gin_pending_list_limit = 256)
+where answer is not null;
+
 -- The borrower's side is asked in two halves because each has its own index.
 create function my_loans() returns uuid[] language sql stable
 return array(
@@ -88,7 +98,7 @@ begin
     and not exists (select from items where id = item_id and name = subject);
 
   update idempotency_keys set answer = null
-  where answer like any (array(select '%' || id || '%' from unnest(named || me()) id));
+  where answer is not null and ids_in(answer) && (named || me())::text[];
 end $$;
 
 -- False, with nothing changed, while an item is out with the caller or from them.
