@@ -4,8 +4,12 @@ export default {
   workspaces: {
     '.': {
       entry: ['server/src/cli/main.ts', 'bench/peer/serve.ts'],
-      // Fastify's own dependency, held at the last release that runs on Node 20.
-      ignoreDependencies: ['light-my-request'],
+      ignoreDependencies: [
+        // Fastify's own dependency, held at the last release that runs on Node 20.
+        'light-my-request',
+        // The benchmark's peer, which bench/peer installs for itself.
+        'postgraphile',
+      ],
       // The fault proofs use these parts of the operating system.
       ignoreBinaries: ['mount', 'pg_config', 'runuser', 'umount'],
     },
