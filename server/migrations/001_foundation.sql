@@ -4,9 +4,15 @@
 --
 -- A function that reads a table is in PL/pgSQL, which keeps its plans. One in SQL plans each time.
 --
+-- Each file is one feature: its tables, then who may read and write them, then the triggers for
+-- what follows from a change. A function is `security definer` only to reach rows or columns that
+-- its caller cannot. Policies write `(select me())`, which runs once a statement and not once a row.
+-- The lengths of text are checked by the contract alone, as SQL cannot count what people see.
+--
 -- Locks are taken in this order: the caller's account, Folds, items, then a loan or its incident.
 -- Several of one kind are taken in order of id.
 
+-- The role is shared by every database on the server, so it may be there already.
 do $$
 begin
   if not exists (select from pg_roles where rolname = 'folds_member') then
@@ -20,9 +26,11 @@ begin
   end;
 end $$;
 
+-- Members can call only the functions that are granted to them by name.
 alter default privileges revoke execute on functions from public;
 grant usage on schema public to folds_member;
 
+-- The migrator makes these two before this file runs.
 alter table schema_migrations enable row level security;
 alter table schema_migrations_lock enable row level security;
 
@@ -60,6 +68,7 @@ create table idempotency_keys (
   user_id uuid not null default me() references users,
   key text not null,
   fingerprint text not null,
+  -- Null once it is erased, with the account of someone whom it mentions.
   answer text,
   created_at timestamptz not null default app_now(),
   primary key (user_id, key)

@@ -8,6 +8,7 @@ alter table signing_keys enable row level security;
 -- Deleting this row frees the username, and takes every sign-in, code and reset link with it.
 create table credentials (
   user_id uuid primary key references users,
+  -- As it is compared: without case or outer spaces.
   username text not null unique,
   password_hash text not null,
   -- New with each password, so that a sign-in begun with the old one cannot be finished.
@@ -28,6 +29,7 @@ create table sign_in_codes (
 );
 alter table sign_in_codes enable row level security;
 
+-- The host's one-time link. A new one replaces the last.
 create table password_resets (
   user_id uuid primary key references credentials on delete cascade,
   token_hash text not null unique,
@@ -52,7 +54,7 @@ grant select (id, user_id), delete on sessions to folds_member;
 create policy own on sessions using (user_id = (select me()));
 
 -- Every change shares this advisory lock, and deleting the account takes it alone.
-create function account_lock(user_id uuid) returns bigint language sql immutable
+create function account_lock_key(user_id uuid) returns bigint language sql immutable
 return hashtextextended(user_id::text, 0);
 
 -- The gateway's first statement: the rest of the transaction runs as this session's user.
@@ -60,7 +62,7 @@ create function act_as(session uuid, at timestamptz, changing boolean) returns v
 language plpgsql as $$
 begin
   if changing then
-    perform pg_advisory_xact_lock_shared(account_lock(user_id)) from sessions where id = session;
+    perform pg_advisory_xact_lock_shared(account_lock_key(user_id)) from sessions where id = session;
   end if;
   perform
     set_config('folds.user_id', user_id::text, true),

@@ -4,11 +4,11 @@ create table diagnostics (
   seq bigint generated always as identity primary key,
   at timestamptz not null default date_trunc('hour', app_now()),
   kind text not null check (kind in ('crash', 'timing')),
-  platform text not null,
+  platform text not null check (platform in ('ios', 'android', 'web')),
   app_version text not null,
   screen text,
   error_type text,
-  timed text,
+  timed text check (timed in ('start_up', 'call')),
   endpoint text,
   duration_ms int
 );

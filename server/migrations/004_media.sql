@@ -12,9 +12,11 @@ create index on media (uploader_id) include (bytes);
 create index on media (check_at) where check_at is not null;
 alter table media enable row level security;
 grant select (path), insert (path, bytes) on media to folds_member;
-create policy upload on media for insert with check (uploader_id = (select me()));
-create policy unattached on media for select using (uploader_id = (select me()) and not attached);
+create policy uploader_adds on media for insert with check (uploader_id = (select me()));
+create policy uploader_sees on media for select
+using (uploader_id = (select me()) and not attached);
 
+-- Lets people attach only their own uploads, and has the sweep look at a photo that is let go.
 -- Arguments: the column that holds the photo, then 'copy' where it is copied from another record
 -- and so need not be the caller's own upload.
 create function track_photo() returns trigger
@@ -36,11 +38,12 @@ begin
   return coalesce(new, old);
 end $$;
 
+-- Users and photos refer to each other, so this key has to wait for both tables.
 alter table users add foreign key (avatar_path) references media;
 create index on users (avatar_path) where avatar_path is not null;
 create trigger track_photo before update of avatar_path on users
 for each row execute function track_photo('avatar_path');
-create policy avatars on media for select
+create policy seen_as_avatar on media for select
 using (exists (select from users where avatar_path = media.path));
 
 -- How much the caller has stored, counting the uploads that they can no longer see.

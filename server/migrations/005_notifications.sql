@@ -3,10 +3,21 @@ create table notifications (
   id uuid primary key default gen_random_uuid(),
   seq bigint generated always as identity,
   user_id uuid not null references users,
-  kind text not null,
+  kind text not null check (kind in (
+    'loan_requested', 'loan_accepted', 'loan_declined', 'loan_cancelled', 'loan_expired',
+    'loan_out_of_sight', 'loan_handoff_confirmed', 'loan_handed_off', 'loan_returning',
+    'loan_returned', 'loan_extension_asked', 'loan_extension_accepted', 'loan_extension_declined',
+    'loan_asked_back', 'loan_closed_back', 'loan_closed_lost', 'loan_closed_by_host',
+    'loan_due_tomorrow', 'loan_overdue',
+    'fold_joined', 'fold_removed', 'fold_admin', 'fold_deleted',
+    'incident_opened', 'incident_commented', 'incident_proposed', 'incident_accepted',
+    'incident_agreed', 'incident_closed',
+    'pass_claimed', 'pass_claim_withdrawn', 'pass_chosen', 'pass_handed_off', 'pass_received',
+    'pass_ended')),
   actor_id uuid references users,
   -- The name of the Fold or item, where there is no loan to read it from.
   subject text,
+  -- No foreign keys, since an alert outlives what it is about.
   loan_id uuid,
   incident_id uuid,
   fold_id uuid,
@@ -33,6 +44,7 @@ grant select, insert (requests, returns, incidents), update (requests, returns, 
   on notification_prefs to folds_member;
 create policy own on notification_prefs using (user_id = (select me()));
 
+-- A device belongs to a sign-in, so signing out unregisters it.
 create table device_tokens (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null default me() references users,

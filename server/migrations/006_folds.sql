@@ -19,6 +19,7 @@ create index on memberships (user_id, fold_id);
 -- Exactly one admin, who is a member. A member's role is read from this column alone.
 alter table folds add foreign key (id, admin_id) references memberships deferrable initially deferred;
 
+-- Old codes are kept, so that they read as expired and not as unknown.
 create table invites (
   code text primary key check (code ~ '^[A-Z0-9]{8}$'),
   fold_id uuid not null references folds on delete cascade,
@@ -29,7 +30,7 @@ create table invites (
 create index on invites (fold_id);
 create unique index one_live_invite on invites (fold_id) where not revoked;
 
--- Policies write `(select my_folds())`, which runs it once a statement and not once a row.
+-- Passes the policies, or the one on `memberships` would call itself.
 create function my_folds() returns uuid[]
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
@@ -58,7 +59,7 @@ alter table invites enable row level security;
 grant select, insert (code, fold_id, expires_at), update (revoked) on invites to folds_member;
 create policy admin_only on invites using (i_administer(fold_id));
 
-create policy fold_mates on users for select
+create policy fold_mates_see on users for select
 using (exists (select from memberships where user_id = users.id));
 
 -- Every change to a Fold, its members or its invite starts here. `for update` will not do, since
@@ -76,6 +77,7 @@ begin
   perform from memberships where user_id = me() order by fold_id for key share;
 end $$;
 
+-- The only way in but founding. The Fold's lock holds the cap when people join at once.
 create function join_fold(entered text) returns uuid
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
@@ -121,16 +123,18 @@ end $$;
 create trigger install_admin after update of admin_id on folds
 for each row when (old.admin_id <> new.admin_id) execute function install_admin();
 
-create function announce_deletion() returns trigger
+-- Runs before the deletion, while there are still members to tell.
+create function announce_fold_deletion() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   perform raise_alert(user_id, 'fold_deleted', subject => old.name, fold => old.id)
   from memberships where fold_id = old.id and user_id is distinct from me();
   return old;
 end $$;
-create trigger announce_deletion before delete on folds
-for each row execute function announce_deletion();
+create trigger announce_fold_deletion before delete on folds
+for each row execute function announce_fold_deletion();
 
+-- A removal revokes the invite. An admin's going passes the role on, or ends an empty Fold.
 create function see_member_out() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
@@ -138,6 +142,7 @@ declare
   successor uuid;
 begin
   select * into fold from folds where id = old.fold_id for no key update;
+  -- The Fold itself is being deleted.
   if not found then
     return null;
   end if;

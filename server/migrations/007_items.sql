@@ -74,7 +74,7 @@ create policy owner_unshares on item_visibility for delete using (owner_id = (se
 
 create trigger track_photo before insert or update of photo_path or delete on items
 for each row execute function track_photo('photo_path');
-create policy item_photos on media for select
+create policy seen_on_item on media for select
 using (exists (select from items where photo_path = media.path));
 
 -- Every change to an item, its audience, its loans or its offer starts here.
@@ -86,6 +86,7 @@ begin
 end $$;
 grant execute on function lock_item to folds_member;
 
+-- Keeps `items.fold_ids` and `item_visibility.hidden`. Argument: the column with the item's id.
 create function copy_audience() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare

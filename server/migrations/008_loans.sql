@@ -12,6 +12,7 @@ create table loans (
     'requested', 'accepted', 'declined', 'cancelled', 'handed_off', 'returning', 'returned')),
   owner_confirmed boolean not null default false,
   borrower_confirmed boolean not null default false,
+  -- A later until-date that the borrower has asked for.
   extension_date date,
   asked_back_at timestamptz,
   created_at timestamptz not null default app_now(),
@@ -36,6 +37,7 @@ create table loans (
   is_active boolean generated always as (state in ('accepted', 'handed_off', 'returning')) stored,
 
   check (until_date >= from_date),
+  check (extension_date > until_date),
   check (owner_id <> borrower_id)
 );
 create unique index one_active_loan on loans (item_id) where is_active;
@@ -50,13 +52,18 @@ create index on loans (item_photo_path);
 create index on loans (ends_at) where state = 'requested';
 create index on loans (remind_at) where remind_at is not null;
 
+-- The timeline. Members can add to it and never change it.
 create table loan_events (
   id uuid primary key default gen_random_uuid(),
   seq bigint generated always as identity,
   loan_id uuid not null references loans,
   -- Null when the server or its host acted.
   actor_id uuid default me() references users,
-  kind text not null,
+  kind text not null check (kind in (
+    'requested', 'accepted', 'declined', 'cancelled', 'expired', 'out_of_sight',
+    'handoff_confirmed', 'handed_off', 'returning', 'returned',
+    'extension_asked', 'extension_accepted', 'extension_declined', 'asked_back',
+    'closed_back', 'closed_lost', 'closed_by_host')),
   note text,
   until_date date,
   at timestamptz not null default app_now()
@@ -81,16 +88,16 @@ create policy viewers_ask on loans for insert with check (
 
 alter table loan_events enable row level security;
 grant select, insert (loan_id, kind, note, until_date) on loan_events to folds_member;
-create policy parties on loan_events using (exists (select from loans where id = loan_id));
+create policy parties_only on loan_events using (exists (select from loans where id = loan_id));
 
-create policy loan_partners on users for select using (
+create policy loan_partners_see on users for select using (
   exists (select from loans where owner_id = users.id and borrower_id = (select me()))
   or exists (select from loans where owner_id = (select me()) and borrower_id = users.id)
 );
 
 create trigger track_photo after update of item_photo_path on loans
 for each row execute function track_photo('item_photo_path', 'copy');
-create policy loan_photos on media for select
+create policy seen_on_loan on media for select
 using (exists (select from loans where item_photo_path = media.path));
 
 -- Every step starts here. A borrower may no longer see the item, so `lock_item` will not do.
@@ -115,6 +122,7 @@ begin
 end $$;
 create trigger copy_into_loan before insert on loans for each row execute function copy_into_loan();
 
+-- Works out when the loan ends and its next reminder: the day before it is due, then three overdue.
 create function schedule_loan() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
@@ -149,6 +157,7 @@ end $$;
 create trigger reschedule_loans after update of time_zone on users
 for each row when (old.time_zone <> new.time_zone) execute function reschedule_loans();
 
+-- Lets other members see that an item is out, and until when, without seeing the loan.
 create function mark_item_lent() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
@@ -161,7 +170,7 @@ end $$;
 create trigger mark_item_lent after update of state, until_date on loans
 for each row when (old.is_active or new.is_active) execute function mark_item_lent();
 
-create function alert_other_party() returns trigger
+create function announce_loan_event() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   loan loans;
@@ -178,8 +187,8 @@ begin
   where party is distinct from me() or (new.actor_id is null and party = loan.borrower_id);
   return null;
 end $$;
-create trigger alert_other_party after insert on loan_events
-for each row execute function alert_other_party();
+create trigger announce_loan_event after insert on loan_events
+for each row execute function announce_loan_event();
 
 -- A request stays pending only while the person who made it can see the item.
 create function drop_unseen_requests(item uuid, seen_in uuid[]) returns void language plpgsql as $$
@@ -196,6 +205,7 @@ end $$;
 create function follow_audience() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
+  -- On a deletion `new` is null, so nobody sees it.
   perform drop_unseen_requests(old.id, new.fold_ids);
   return old;
 end $$;

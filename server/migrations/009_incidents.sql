@@ -44,6 +44,7 @@ create table incident_comments (
 );
 create index on incident_comments (incident_id, seq);
 
+-- Whether its parties can still change it.
 create function is_live(incident incidents) returns boolean language sql stable
 return incident.state <> 'closed' and not incident.member_left
   and coalesce(incident.closes_at > app_now(), true);
@@ -81,10 +82,10 @@ with check (exists (select from incidents where id = incident_id and is_live(inc
 
 create trigger track_photo before insert or delete on incident_photos
 for each row execute function track_photo('path');
-create policy incident_photos on media for select
+create policy seen_on_incident on media for select
 using (exists (select from incident_photos photo where photo.path = media.path));
 
-create function open_incident() returns trigger
+create function prepare_incident() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   select owner_id, borrower_id into new.owner_id, new.borrower_id from loans where id = new.loan_id;
@@ -93,8 +94,10 @@ begin
   where loan_id = new.loan_id and state = 'agreed' and closes_at <= app_now();
   return new;
 end $$;
-create trigger open_incident before insert on incidents for each row execute function open_incident();
+create trigger prepare_incident before insert on incidents
+for each row execute function prepare_incident();
 
+-- Each party accepts only for themselves. The second to do so starts the minute until it closes.
 create function accept_proposal() returns trigger language plpgsql as $$
 begin
   if (new.owner_accepted <> old.owner_accepted and me() <> old.owner_id)

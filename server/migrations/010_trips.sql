@@ -1,3 +1,4 @@
+-- A trip is private, and its checklist holds only what its owner borrows.
 create table trips (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null default me() references users,

@@ -76,6 +76,7 @@ begin
 end $$;
 grant execute on function receive_item to folds_member;
 
+-- Nobody can borrow an item that is on offer, so its pending requests are declined.
 create function start_offer() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
@@ -108,23 +109,24 @@ end $$;
 create trigger end_offer before delete on pass_offers for each row execute function end_offer();
 
 -- By the time that its keys reach the offer, a deleted item has no name left to tell.
-create function delete_offered_item() returns trigger
+create function announce_deleted_offer() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   perform tell_claimants(old);
   return old;
 end $$;
-create trigger delete_offered_item before delete on items
-for each row when (old.passing) execute function delete_offered_item();
+create trigger announce_deleted_offer before delete on items
+for each row when (old.passing) execute function announce_deleted_offer();
 
-create function archive_offered_item() returns trigger
+-- Archiving keeps the item's sharing, so no key would end its offer.
+create function end_archived_offer() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   delete from pass_offers where item_id = new.id;
   return null;
 end $$;
-create trigger archive_offered_item after update of archived on items
-for each row when (new.archived and new.passing) execute function archive_offered_item();
+create trigger end_archived_offer after update of archived on items
+for each row when (new.archived and new.passing) execute function end_archived_offer();
 
 -- The offers go first. Left to the keys, each claim would end with its membership and read as withdrawn.
 create function end_fold_offers() returns trigger

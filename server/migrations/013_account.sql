@@ -18,6 +18,7 @@ end $$;
 create trigger note_namer after insert or update of name on folds
 for each row execute function note_namer();
 
+-- These two serve `erase_copies` alone.
 create index on loans (fold_id);
 create index on notifications (fold_id) where subject is not null;
 
@@ -43,7 +44,7 @@ return array(
 -- a statement of its own, so that it sees whatever the last one waited for.
 create function lock_account() returns void language plpgsql as $$
 begin
-  perform pg_advisory_xact_lock(account_lock(me()));
+  perform pg_advisory_xact_lock(account_lock_key(me()));
   perform from folds where id = any (my_folds()) order by id for no key update;
   perform from items where id = any (array(
     select id from items where owner_id = me()

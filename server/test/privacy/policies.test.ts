@@ -1,6 +1,15 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
+import {
+  foldKind,
+  incidentType,
+  loanEventKind,
+  loanState,
+  notification,
+  resolution,
+} from '@folds/contract';
+
 import { codeOf } from '../../src/platform/errors';
 import { startWorld } from '../world';
 
@@ -111,4 +120,38 @@ test.each([
   'update loans set borrower_id = me() returning 1',
 ])('nobody may %s', async (statement) => {
   expect(await reachOfAll(statement)).toBe(none);
+});
+
+const { rows: functions } = await sql<Record<string, unknown>>`
+  select proname as name, prosecdef as "isDefiner", proconfig as settings,
+    has_function_privilege('public', oid, 'execute') as "forAnyone",
+    has_function_privilege('folds_member', oid, 'execute') as "forMembers"
+  from pg_proc where pronamespace = 'public'::regnamespace order by proname`.execute(world.db);
+
+test('every function that passes the policies pins its path, and members can call only a few', () => {
+  expect(functions.filter(({ forAnyone }) => forAnyone)).toEqual([]);
+  const definers = functions.filter(({ isDefiner }) => isDefiner);
+  for (const { name, settings } of definers) {
+    expect(settings, String(name)).toContain('search_path=public, pg_temp');
+  }
+  expect(new Set(definers.filter((one) => one.forMembers).map(({ name }) => name))).toEqual(
+    new Set([
+      ...['my_folds', 'my_photo_bytes', 'hold_my_folds', 'lock_fold', 'lock_item', 'lock_loan'],
+      ...['join_fold', 'receive_item', 'delete_account'],
+    ])
+  );
+});
+
+test.each([
+  ['folds_kind', foldKind],
+  ['loans_state', loanState],
+  ['loan_events_kind', loanEventKind],
+  ['notifications_kind', notification.shape.kind],
+  ['incidents_type', incidentType],
+  ['incidents_proposal', resolution],
+])('the database and the contract allow the same values in %s', async (column, { options }) => {
+  const { rows } = await sql<{ rule: string }>`
+    select pg_get_constraintdef(oid) as rule from pg_constraint where conname = ${`${column}_check`}
+  `.execute(world.db);
+  expect(rows[0].rule.match(/(?<=')\w+(?=')/g)).toEqual(options);
 });
