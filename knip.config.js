@@ -13,7 +13,11 @@ export default {
       // The fault proofs use these parts of the operating system.
       ignoreBinaries: ['mount', 'pg_config', 'runuser', 'umount'],
     },
-    mobile: { entry: ['scripts/*.mts'] },
+    mobile: {
+      entry: ['metro.config.js', 'scripts/*.mts'],
+      // NativeWind prints a false warning when Metro's config is run from outside its folder.
+      metro: { config: [] },
+    },
     contract: { includeEntryExports: true },
   },
 };
