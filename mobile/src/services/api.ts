@@ -6,7 +6,7 @@ import { currentSession, type Session } from '@/stores/session';
 import type { AnyRequest } from './cache';
 import { failure, toApiError } from './errors';
 import { http, statusOfFailure } from './http';
-import { bearer, endSession, renewSession } from './session';
+import { bearer, endSession, hasExpired, renewSession } from './session';
 
 /** A request and its options. The request may be left out where the endpoint takes nothing. */
 export type Arguments<Request, Options> = keyof Request extends never
@@ -26,14 +26,16 @@ async function sendSigned<Answer>(request: AxiosRequestConfig): Promise<Answer> 
   const session = currentSession();
   if (!session) throw failure('signed_out');
 
-  const sendAs = (signer: Session) =>
-    http<Answer>({ ...request, headers: { ...request.headers, ...bearer(signer) } });
+  const sendAs = (tokens: Session) =>
+    http<Answer>({ ...request, headers: { ...request.headers, ...bearer(tokens) } });
   const stillSignedIn = () => currentSession()?.id === session.id;
   const refused = (error: unknown) => statusOfFailure(error) === 401 && stillSignedIn();
 
-  const { data } = await sendAs(session).catch(async (error: unknown) => {
+  // A token that has run out would cost a round trip only to be refused.
+  const signer = hasExpired(session) ? await renewSession(session) : session;
+  const { data } = await sendAs(signer).catch(async (error: unknown) => {
     if (!refused(error)) throw error;
-    return sendAs(await renewSession(session)).catch(async (again: unknown) => {
+    return sendAs(await renewSession(signer)).catch(async (again: unknown) => {
       if (refused(again)) await endSession();
       throw again;
     });
