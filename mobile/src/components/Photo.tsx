@@ -1,11 +1,11 @@
 import type { PhotoSize } from '@folds/contract';
 import { clsx } from 'clsx';
-import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { usePhotoSource } from '@/hooks/usePhotoSource';
 
 import { Icon } from './Icon';
+import { Picture } from './Picture';
 
 interface PhotoProps {
   /** A stored photo's path, or the local address of one just picked. Null shows the placeholder. */
@@ -33,17 +33,7 @@ export function Photo({ path, size, className, label, fit = 'cover', thumbFirst 
       className={clsx('items-center justify-center overflow-hidden bg-neutral-tint', className)}>
       <Icon name="image-outline" size={size === 'full' ? 40 : 20} color="edge" />
       {thumbFirst && <Photo path={path} size="thumb" fit={fit} className="absolute inset-0" />}
-      {source && (
-        <Image
-          source={source}
-          onError={stored.onError}
-          recyclingKey={path}
-          cachePolicy="memory-disk"
-          contentFit={fit}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {source && <Picture source={source} onError={stored.onError} fit={fit} />}
     </View>
   );
 }

@@ -23,8 +23,9 @@ async function download(path: string, size: PhotoSize): Promise<void> {
   const blob = await call(
     api.getPhoto,
     { params: { id: path.slice(path.lastIndexOf('/') + 1) }, query: { size } },
-    // The browser's own cache is left out because signing out could not wipe it.
-    { responseType: 'blob', adapter: 'fetch', fetchOptions: { cache: 'no-store' } }
+    // The browser's own cache is left out because signing out could not wipe it. The low priority
+    // lets a list's next page overtake the photos of the last.
+    { responseType: 'blob', adapter: 'fetch', fetchOptions: { cache: 'no-store', priority: 'low' } }
   );
   const photo = photos.get(path + size);
   if (photo) photo.uri ??= URL.createObjectURL(blob as Blob);
