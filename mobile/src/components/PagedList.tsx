@@ -1,15 +1,21 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, View, type ViewToken } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { PagedQuery } from '@/hooks/usePages';
+import { idOf } from '@/services/paging';
 
 import { Button } from './Button';
+import { keepingPlace } from './keepingPlace';
 import { LoadingState } from './LoadingState';
 import { QueryView } from './QueryView';
 import { useRefreshControl } from './useRefreshControl';
 import { useScreenPadding } from './useScreenPadding';
 
 const gap = 12;
+/** Only what is on screen is drawn at first, and two screens' worth either side of it after. */
+const firstLines = { list: 7, grid: 3 };
+const windowSize = 5;
 
 interface PagedListProps<Row> {
   query: PagedQuery<Row>;
@@ -34,18 +40,16 @@ export function PagedList<Row extends { id: string } | { userId: string }>({
   gone,
   onRefresh,
 }: PagedListProps<Row>) {
-  const { data: rows = [], hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const { data: rows = [], error, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
   const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
 
-  // The end can be reached during a refetch, and the next page must then wait for that to finish.
-  const [endSeenAt, setEndSeenAt] = useState<number>();
-  const wantsMore = endSeenAt === rows.length && hasNextPage && !isFetching && !isError;
-  useEffect(() => {
-    if (wantsMore) void fetchNextPage();
-  }, [wantsMore, fetchNextPage]);
+  const report = useLatestCallback(({ viewableItems }: { viewableItems: ViewToken<Row>[] }) => {
+    const [first, last] = [viewableItems[0]?.index, viewableItems.at(-1)?.index];
+    if (typeof first === 'number' && typeof last === 'number') query.show({ first, last });
+  });
 
   const footer =
-    isError && !isFetching ? (
+    error && !isFetchingNextPage ? (
       <Button
         label="Load more"
         variant="secondary"
@@ -59,25 +63,37 @@ export function PagedList<Row extends { id: string } | { userId: string }>({
   return (
     <FlatList
       key={columns}
+      // A browser would keep the footer in view as rows arrive above it, and scroll on for ever.
+      className="web:[overflow-anchor:none]"
       data={rows}
-      keyExtractor={(row) => ('id' in row ? row.id : row.userId)}
+      keyExtractor={idOf}
       numColumns={columns}
       renderItem={({ item, index }) => (
-        <View style={columns > 1 && { width: `${100 / columns}%`, paddingHorizontal: gap / 2 }}>
+        <View
+          style={[
+            // The list works out where rows are from their heights, so the gap must be part of those.
+            { paddingBottom: gap },
+            columns > 1 && { width: `${100 / columns}%`, paddingHorizontal: gap / 2 },
+            query.isPlaceholderData && { opacity: 0.5 },
+          ]}>
           {renderRow(item, index)}
         </View>
       )}
+      {...keepingPlace}
       columnWrapperStyle={columns > 1 ? { marginHorizontal: -gap / 2 } : undefined}
-      contentContainerStyle={{ flexGrow: 1, gap, ...useScreenPadding() }}
+      contentContainerStyle={{ flexGrow: 1, ...useScreenPadding() }}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={{ paddingBottom: gap }}
       ListEmptyComponent={
         <QueryView query={query} gone={gone}>
           {() => empty}
         </QueryView>
       }
       ListFooterComponent={hasNextPage ? footer : null}
-      onEndReached={() => setEndSeenAt(rows.length)}
-      onEndReachedThreshold={1}
+      onViewableItemsChanged={report}
+      initialNumToRender={columns > 1 ? firstLines.grid : firstLines.list}
+      maxToRenderPerBatch={4}
+      windowSize={windowSize}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
     />

@@ -1,7 +1,8 @@
-import type { Endpoint, Page, RequestOf } from '@folds/contract';
-import { QueryCache, QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import type { Endpoint, RequestOf } from '@folds/contract';
+import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import type { ApiError } from './errors';
+import type { Pages } from './paging';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -28,8 +29,6 @@ export const pagesKeyOf = <E extends Endpoint>(endpoint: E, request: RequestOf<E
 
 export const requestIn = (key: QueryKey) => key[1] as AnyRequest;
 export const holdsPages = (key: QueryKey): boolean => key[2] === 'pages';
-
-export type Pages<Row = { id?: string }> = InfiniteData<Page<Row>, string | undefined>;
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -1,19 +1,27 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import type { DehydrateOptions, QueryCacheNotifyEvent } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
 
 import { config } from '@/config';
 
-import { holdsPages, queryClient, requestIn, type Pages } from './cache';
+import { holdsPages, queryClient, requestIn } from './cache';
+import type { Pages } from './paging';
 
 const maxPages = 3;
 /** Android cannot read back a stored value over 2 MB, and a character can take three bytes. */
 const maxCharacters = 650_000;
 
-const firstPages = ({ pages, pageParams }: Pages): Pages => ({
-  pages: pages.slice(0, maxPages),
-  pageParams: pageParams.slice(0, maxPages),
-});
+/** The top of a list, as far as its last refresh reached. */
+function firstPages({ pages, pageParams }: Pages): Pages {
+  const end = pages.findIndex(({ stale }, index) => index === maxPages || (index > 0 && stale));
+  const count = end === -1 ? pages.length : end;
+  return { pages: pages.slice(0, count), pageParams: pageParams.slice(0, count) };
+}
 
 /** The latest reads that fit, each as its last good answer even if a refresh has since failed. */
 function serialize({ clientState, ...client }: PersistedClient): string {
@@ -48,25 +56,28 @@ const persister = createAsyncStoragePersister({
   serialize,
 });
 
+const dehydrateOptions: DehydrateOptions = {
+  shouldDehydrateMutation: () => false,
+  shouldDehydrateQuery: ({ queryKey, state }) =>
+    state.data !== undefined && !requestIn(queryKey).query?.q,
+};
+
+/** A read that is only setting out, as when a screen opens, is no reason to store anything. */
+const changesData = (event: QueryCacheNotifyEvent) =>
+  event.type === 'removed' ||
+  (event.type === 'updated' && ['success', 'setState'].includes(event.action.type));
+
 let stopStoring: (() => void) | undefined;
 
 /** Restores what this sign-in last read, and stores what it reads from now on. */
 export async function openCache(sessionId: string): Promise<void> {
+  const store = { queryClient, persister, buster: `${sessionId} ${config.appVersion}` };
   stopStoring?.();
-  const [stop, restored] = persistQueryClient({
-    queryClient,
-    persister,
-    buster: `${sessionId} ${config.appVersion}`,
-    maxAge: Infinity,
-    dehydrateOptions: {
-      shouldDehydrateMutation: () => false,
-      shouldDehydrateQuery: ({ queryKey, state }) =>
-        state.data !== undefined && !requestIn(queryKey).query?.q,
-    },
+  stopStoring = queryClient.getQueryCache().subscribe((event) => {
+    if (changesData(event)) void persistQueryClientSave({ ...store, dehydrateOptions });
   });
-  stopStoring = stop;
   // An unreadable copy is discarded, and the server has it all anyway.
-  await restored.catch(() => {});
+  await persistQueryClientRestore({ ...store, maxAge: Infinity }).catch(() => {});
 }
 
 export async function closeCache(): Promise<void> {
