@@ -2,6 +2,7 @@ import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { useMyFolds } from '@/features/folds/hooks/useMyFolds';
 import { whoHasIt } from '@/features/items/availability';
 import { ItemAudience } from '@/features/items/components/ItemAudience';
 import { ItemFacts } from '@/features/items/components/ItemFacts';
@@ -12,6 +13,7 @@ import { useShelving } from '@/features/items/hooks/useShelving';
 import { AskToBorrow } from '@/features/loans/components/AskToBorrow';
 import { ItemLoans } from '@/features/loans/components/ItemLoans';
 import { OpenLoans } from '@/features/loans/components/OpenLoans';
+import { useItemLoans } from '@/features/loans/hooks/useItemLoans';
 import { PassAlongCard } from '@/features/pass-along/components/PassAlongCard';
 import { PassAlongRow } from '@/features/pass-along/components/PassAlongRow';
 import { useMe } from '@/hooks/useMe';
@@ -25,6 +27,10 @@ export function ItemScreen({ route, navigation }: ScreenProps<'Item'>) {
   const item = query.data;
   const card = query.error?.gone ? undefined : (item ?? cachedCard(id));
   const mine = card !== undefined && card.ownerId === myId;
+  // A link does not say whose item it opens, and the owner's reads should not wait to find out.
+  const mayBeMine = mine || (!card && !query.error);
+  const loans = useItemLoans(id, mayBeMine);
+  const myFolds = useMyFolds(mayBeMine).data;
 
   const canBorrow = item && (item.actions.includes('ask') || item.openLoans.length > 0);
   const footer = mine ? (
@@ -49,11 +55,11 @@ export function ItemScreen({ route, navigation }: ScreenProps<'Item'>) {
             <PassAlongCard item={loaded} />
             {mine && <OpenLoans item={loaded} />}
             <ItemFacts item={loaded} mine={mine} />
-            {mine && <ItemAudience item={loaded} />}
+            {mine && <ItemAudience item={loaded} myFolds={myFolds} />}
           </>
         )}
       </QueryView>
-      {mine && <ItemLoans itemId={id} />}
+      {mine && <ItemLoans query={loans} />}
       {mine && item && (
         <Section title="Manage">
           <PassAlongRow item={item} />

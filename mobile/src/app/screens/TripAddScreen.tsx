@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
+import { useLoans } from '@/features/loans/hooks/useLoans';
 import { AddFromLoans } from '@/features/trips/components/AddFromLoans';
 import { AskForTrip } from '@/features/trips/components/AskForTrip';
 import { useTrip } from '@/features/trips/hooks/useTrip';
@@ -16,6 +17,7 @@ const sources = [
 
 export function TripAddScreen({ route, navigation }: ScreenProps<'TripAdd'>) {
   const query = useTrip(route.params.id);
+  const loans = useLoans('borrowing');
   const [source, setSource] = useState<(typeof sources)[number]['value']>('loans');
   const done = () => navigation.popTo('Trip', route.params);
   const header = (
@@ -27,7 +29,12 @@ export function TripAddScreen({ route, navigation }: ScreenProps<'TripAdd'>) {
       <QueryView query={query} gone="This trip was deleted.">
         {(trip) =>
           source === 'loans' ? (
-            <AddFromLoans trip={trip} header={header} onAsk={() => setSource('ask')} />
+            <AddFromLoans
+              trip={trip}
+              loans={loans}
+              header={header}
+              onAsk={() => setSource('ask')}
+            />
           ) : (
             <AskForTrip trip={trip} header={header} onAdded={done} />
           )

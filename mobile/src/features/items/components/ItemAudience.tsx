@@ -1,18 +1,16 @@
-import type { Item } from '@folds/contract';
+import type { Fold, Item } from '@folds/contract';
 
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { SettingRow } from '@/components/SettingRow';
 import { FoldIcon } from '@/features/folds/components/FoldIcon';
-import { useMyFolds } from '@/features/folds/hooks/useMyFolds';
 import { countOf } from '@/services/words';
 
 import { isPrivate } from '../audience';
 
 /** For the owner alone: the Folds that see the item. */
-export function ItemAudience({ item }: { item: Item }) {
-  const myFolds = useMyFolds().data;
+export function ItemAudience({ item, myFolds }: { item: Item; myFolds?: Fold[] }) {
   const peopleIn = (id: string) => {
     const fold = myFolds?.find((mine) => mine.id === id);
     return fold && countOf(fold.memberCount, 'person', 'people');

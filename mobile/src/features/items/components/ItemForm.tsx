@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useMyFolds } from '@/features/folds/hooks/useMyFolds';
+import type { useMyFolds } from '@/features/folds/hooks/useMyFolds';
 import { listed } from '@/services/words';
 
 import { useItemForm } from '../hooks/useItemForm';
@@ -14,6 +14,7 @@ import { NeedsFold } from './NeedsFold';
 
 interface ItemFormProps {
   title: string;
+  myFolds: ReturnType<typeof useMyFolds>;
   /** The item to edit. Without one, the form lists a new item. */
   item?: Item;
   /** The Fold that the person came from. It is listed first, but never ticked for them. */
@@ -22,8 +23,7 @@ interface ItemFormProps {
 
 const fieldNames = { photoPath: 'photo', name: 'name', foldIds: 'Folds', careNote: 'care note' };
 
-export function ItemForm({ title, item, foldId }: ItemFormProps) {
-  const myFolds = useMyFolds();
+export function ItemForm({ title, myFolds, item, foldId }: ItemFormProps) {
   const origin = myFolds.data?.find(({ id }) => id === foldId);
   const others = myFolds.data?.filter((fold) => fold !== origin) ?? [];
   const folds = origin ? [origin, ...others] : others;

@@ -9,9 +9,9 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import type { PagedQuery } from '@/hooks/usePages';
 import { formatDateRange } from '@/services/dates';
 
-import { useItemLoans } from '../hooks/useItemLoans';
 import { statusOf } from '../status';
 
 function BorrowerRow({ loan }: { loan: LoanSummary }) {
@@ -29,8 +29,7 @@ function BorrowerRow({ loan }: { loan: LoanSummary }) {
 }
 
 /** An item's loans and requests, newest first, for its owner. */
-export function ItemLoans({ itemId }: { itemId: string }) {
-  const query = useItemLoans(itemId);
+export function ItemLoans({ query }: { query: PagedQuery<LoanSummary> }) {
   return (
     <Section title="Loan history">
       <QueryView query={query}>

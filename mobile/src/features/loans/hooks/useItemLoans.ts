@@ -4,5 +4,5 @@ import { usePages } from '@/hooks/usePages';
 
 const rowsAtATime = 5;
 
-export const useItemLoans = (id: string) =>
-  usePages(api.listItemLoans, { params: { id }, query: { limit: rowsAtATime } });
+export const useItemLoans = (id: string, enabled: boolean) =>
+  usePages(api.listItemLoans, { params: { id }, query: { limit: rowsAtATime } }, { enabled });

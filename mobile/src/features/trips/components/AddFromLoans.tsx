@@ -8,7 +8,7 @@ import { PagedList } from '@/components/PagedList';
 import { Photo } from '@/components/Photo';
 import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
-import { useLoans } from '@/features/loans/hooks/useLoans';
+import type { PagedQuery } from '@/hooks/usePages';
 
 import { useTripItem } from '../hooks/useTripItem';
 import { originOf } from '../wording';
@@ -46,14 +46,15 @@ function LoanChoice({ trip, loan }: { trip: Trip; loan: LoanSummary }) {
 
 interface AddFromLoansProps {
   trip: Trip;
+  loans: PagedQuery<LoanSummary>;
   header: ReactElement;
   onAsk: () => void;
 }
 
-export function AddFromLoans({ trip, header, onAsk }: AddFromLoansProps) {
+export function AddFromLoans({ trip, loans, header, onAsk }: AddFromLoansProps) {
   return (
     <PagedList
-      query={useLoans('borrowing')}
+      query={loans}
       header={header}
       renderRow={(loan) => <LoanChoice trip={trip} loan={loan} />}
       empty={
