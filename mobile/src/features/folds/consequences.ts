@@ -22,7 +22,7 @@ const myItems = ({ sharedItems, strandedItems }: Departure) => [
   ),
 ];
 
-const loans = ({ cancelledRequests, activeLoans }: Departure, whose: string) => [
+const loans = ({ cancelledRequests, activeLoans }: Departure, whose = 'to or from you') => [
   ...counted(cancelledRequests, `request ${whose} is cancelled`, `requests ${whose} are cancelled`),
   ...counted(activeLoans, `loan ${whose} carries on`, `loans ${whose} carry on`),
 ];
@@ -37,7 +37,7 @@ export function askToLeave(fold: Fold, departure: Departure): Question {
       : 'You’ll stop seeing its items and members, and will need an invite to come back.',
     points: [
       ...myItems(departure),
-      ...loans(departure, 'of yours'),
+      ...loans(departure),
       ...(successor ? [`${successor.displayName} becomes the admin.`] : []),
     ],
     confirmLabel: isLast ? 'Leave and delete' : 'Leave Fold',
@@ -60,7 +60,7 @@ export const askToDelete = (fold: Fold, departure: Departure): Question => ({
       'item of yours is in no other Fold, so only you will see it',
       'items of yours are in no other Fold, so only you will see them'
     ),
-    ...loans(departure, 'of yours'),
+    ...loans(departure),
   ],
   confirmLabel: 'Delete Fold',
   tone: 'danger',

@@ -30,7 +30,9 @@ export function LoanDetail({ loan, warning, more }: LoanDetailProps) {
 
   const standing = standingOf(loan, today());
   const { next, otherwise } = standing;
-  const lesser = stepsOn(loan).filter((step) => step !== next && step !== otherwise);
+  const lesser = stepsOn(loan)
+    .filter((step) => step !== next && step !== otherwise)
+    .sort((a, b) => Number(a === 'cancel') - Number(b === 'cancel'));
 
   return (
     <>
