@@ -1,6 +1,6 @@
 import { limits } from '@folds/contract';
 
-import { photos } from '../server/test/photos';
+import { photos, picture } from '../server/test/photos';
 
 import { button, choosePhoto, expect, test, title, toast } from './support';
 import { drillAmong, foldOf, itemIn, on } from './support/lending';
@@ -89,18 +89,22 @@ test('a failed upload keeps the form, markup stays text, and photos end up uprig
   await page.route('**/media', (route) => (++uploads <= 4 ? route.abort() : route.continue()));
 
   await ada.open('/items/new');
-  await choosePhoto(page, await photos.sideways());
+  const sideways48Megapixels = picture(6000, 8000).withMetadata({ orientation: 6 }).jpeg();
+  await choosePhoto(page, await sideways48Megapixels.toBuffer());
   await nameField(page).fill(name);
   await checkbox(page, 'Maple Street').click();
   await button(page, 'Save').click();
   await expect(toast(page)).toContainText('The photo didn’t upload.', { timeout: 20_000 });
   expect([uploads, await itemsOf(ada)]).toEqual([4, []]);
+  // The form shows the very file that it sends.
+  const kept = page.locator('img[src^="blob:"]').last();
+  await expect(kept).toHaveJSProperty('naturalWidth', limits.photoEdge);
 
   await button(page, 'Save').click();
   await expect(toast(page)).toContainText(`${name} is listed.`);
   await ada.open(`/folds/${street.id}`);
   await tile(page, name).click();
-  await expectWholePhoto(page, [90, 60]);
+  await expectWholePhoto(page, [1600, 1200]);
   await button(page, 'Edit').click();
   await expect(nameField(page)).toHaveValue(name);
 
