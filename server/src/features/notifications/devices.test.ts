@@ -125,7 +125,7 @@ test('the twenty-first device pushes out the one that has been idle longest', as
   expect((await ada.attempt('pollAlerts', on(devices[0]))).status).toBe(404);
   expect(await devices[1].poll()).toEqual([]);
 
-  await Promise.all(['a', 'b', 'c', 'd'].map((token) => deviceOf(ada, token)));
+  await Promise.all([...'abcdefghijkl'].map((token) => deviceOf(ada, token)));
   const kept = world.db.selectFrom('deviceTokens').select('id').where('userId', '=', ada.id);
   expect(await kept.execute()).toHaveLength(20);
 });
