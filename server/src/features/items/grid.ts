@@ -33,7 +33,10 @@ const gridPage = statement((db, { foldId, patterns, available, ...span }: Filter
     .selectFrom('itemVisibility')
     .crossJoinLateral(card.as('card'))
     .selectAll('card')
-    .select(['listedAt', sql`row_number() over (order by listed_at desc, item_id desc)`.as('place')])
+    .select([
+      'listedAt',
+      sql`row_number() over (order by listed_at desc, item_id desc)`.as('place'),
+    ])
     .where('foldId', '=', foldId)
     .where(sql<boolean>`not hidden`)
     .$call(newestFirst(span, 'listedAt', 'itemId'));

@@ -33,6 +33,8 @@ export function toNotification({ seq, subject, ...row }: Row): Notification {
   return { ...row, message: sentence(row.actor?.displayName ?? 'Someone', what) };
 }
 
+const sortKey = z.int();
+
 const inbox = statement((db, { before, limit }: { before: Param<number>; limit: Param<number> }) =>
   selectNotifications(db)
     .where('userId', '=', me)
@@ -45,7 +47,7 @@ export async function listNotifications(
   caller: Caller,
   { cursor, limit }: PageQuery
 ): Promise<Page<Notification>> {
-  const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
+  const before = readCursor(cursor, sortKey) ?? Number.MAX_SAFE_INTEGER;
   const rows = await inbox(caller, { before, limit });
   return toPage(rows, limit, (row) => row.seq, toNotification);
 }
