@@ -1,6 +1,6 @@
 import fastq from 'fastq';
 import sharp from 'sharp';
-import type { Metadata, Raw, Sharp } from 'sharp';
+import type { Metadata } from 'sharp';
 
 import { limits } from '@folds/contract';
 import type { PhotoSize } from '@folds/contract';
@@ -11,9 +11,6 @@ import { refusals } from './refusals';
 
 export type Renditions = Record<PhotoSize, Buffer>;
 
-/** Node has four threads for images, files and password hashes, and decoding may take half. */
-const DECODES_AT_ONCE = 2;
-
 /** The shorter edge, which has to fill a square of a two-column grid on a dense screen. */
 const THUMB_EDGE = 400;
 /** A thumbnail keeps its photo's shape up to this. A panorama is cropped to it. */
@@ -21,42 +18,52 @@ const THUMB_MAX_RATIO = 2;
 const THUMB_BYTES = 25_000;
 const THUMB_QUALITY = { usual: 72, busy: 45 };
 
-// No upload is decoded twice, so the cache would only hold memory.
+// No result is asked for twice, so the cache would only hold memory.
 sharp.cache(false);
 
-/** Bare pixels, upright and in sRGB. Nothing else of the upload goes any further. */
-async function decode(file: Buffer, header: Metadata) {
-  const readable = header.compression === 'hevc' ? await heicToJpeg(file, header) : file;
+/** Upright and in sRGB. Only pixels come out of it, so nothing else of the upload is stored. */
+const open = (file: Buffer) =>
   // Many cameras write harmless oddities, so a mere warning is no reason to refuse.
-  return sharp(readable, { autoOrient: true, failOn: 'error' })
-    .resize(limits.photoEdge, limits.photoEdge, { fit: 'inside', withoutEnlargement: true })
+  sharp(file, { autoOrient: true, failOn: 'error' })
     .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-}
+    .toColourspace('srgb');
 
-async function thumbnail(photo: Sharp, { width, height }: Raw) {
+const fullSize = (file: Buffer) =>
+  open(file)
+    .resize(limits.photoEdge, limits.photoEdge, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: 82, progressive: true })
+    .toBuffer();
+
+async function thumbnail(file: Buffer, { autoOrient: { width, height } }: Metadata) {
   const shorter = Math.min(width, height);
   const scale = Math.min(1, THUMB_EDGE / shorter);
   const scaled = (edge: number) => Math.round(Math.min(edge, shorter * THUMB_MAX_RATIO) * scale);
-  const encode = (quality: number) =>
-    photo.resize(scaled(width), scaled(height)).webp({ quality }).toBuffer();
+  const { data, info } = await open(file)
+    .resize(scaled(width), scaled(height))
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const raw = { width: info.width, height: info.height, channels: info.channels };
+  const encode = (quality: number) => sharp(data, { raw }).webp({ quality }).toBuffer();
 
   const usual = await encode(THUMB_QUALITY.usual);
   // Fine detail is what makes a file large, and it also hides the lower quality.
   return usual.length <= THUMB_BYTES ? usual : encode(THUMB_QUALITY.busy);
 }
 
+/**
+ * Each size streams from the file on a thread of its own, so no whole picture is held in memory.
+ * Node has four threads for images, files and password hashes, so photos go one at a time.
+ */
 const queue = fastq.promise(async ([file, header]: [Buffer, Metadata]): Promise<Renditions> => {
-  const { data, info } = await decode(file, header).catch(() => Promise.reject(refusals.damaged()));
-  const raw = { width: info.width, height: info.height, channels: info.channels };
-  return {
-    full: await sharp(data, { raw }).jpeg({ quality: 82, progressive: true }).toBuffer(),
-    thumb: await thumbnail(sharp(data, { raw }), raw),
-  };
-}, DECODES_AT_ONCE);
+  const [full, thumb] = await Promise.allSettled([fullSize(file), thumbnail(file, header)]);
+  if (full.status === 'rejected' || thumb.status === 'rejected') throw refusals.damaged();
+  return { full: full.value, thumb: thumb.value };
+}, 1);
 
 /** The two files that are stored for an upload. Anything but a whole photo is refused. */
-export const render = async (file: Buffer): Promise<Renditions> =>
-  queue.push([file, await inspect(file)]);
+export async function render(file: Buffer): Promise<Renditions> {
+  const header = await inspect(file);
+  if (header.compression !== 'hevc') return queue.push([file, header]);
+  const jpeg = await heicToJpeg(file, header).catch(() => Promise.reject(refusals.damaged()));
+  return render(Buffer.from(jpeg));
+}
