@@ -31,7 +31,7 @@ export function Photo({ path, size, className, label, fit = 'cover', thumbFirst 
         ? { accessible: true, role: 'img', 'aria-label': label }
         : { 'aria-hidden': true })}
       className={clsx('items-center justify-center overflow-hidden bg-neutral-tint', className)}>
-      <Icon name="image-outline" size={size === 'full' ? 40 : 20} color="edge" />
+      {!source && <Icon name="image-outline" size={size === 'full' ? 40 : 20} color="edge" />}
       {thumbFirst && <Photo path={path} size="thumb" fit={fit} className="absolute inset-0" />}
       {source && <Picture source={source} onError={stored.onError} fit={fit} />}
     </View>
