@@ -1,4 +1,4 @@
-import { api, type ItemCard } from '@folds/contract';
+import { type ItemCard } from '@folds/contract';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,8 +8,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { SearchField } from '@/components/SearchField';
 import { useMe } from '@/hooks/useMe';
-import { usePages } from '@/hooks/usePages';
 
+import { useFoldItems } from '../hooks/useFoldItems';
 import { useSearch } from '../hooks/useSearch';
 
 import { ItemTile } from './ItemTile';
@@ -36,11 +36,8 @@ export function FoldItems({ foldId, header, empty, onRefresh, onPick }: FoldItem
   const myId = useMe().data?.id;
   const search = useSearch();
   const [filter, setFilter] = useState<(typeof filters)[number]['value']>('all');
-  const available = filter === 'available' || undefined;
-  const items = usePages(api.listFoldItems, {
-    params: { id: foldId },
-    query: { q: search.q, available: available && 'true' },
-  });
+  const available = filter === 'available';
+  const items = useFoldItems(foldId, search.q, available);
   const narrowed = Boolean(search.q || available);
   const nothingToSearch = items.error?.gone || (items.data?.length === 0 && !narrowed);
 

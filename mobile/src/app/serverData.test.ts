@@ -5,7 +5,12 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { createElement } from 'react';
 
-import { queryClient } from '@/services/cache';
+import { useFoldItems } from '@/features/items/hooks/useFoldItems';
+import { useChange } from '@/hooks/useChange';
+import { cachedRow, usePages } from '@/hooks/usePages';
+import { useRead } from '@/hooks/useRead';
+import { call } from '@/services/api';
+import { keyOf, queryClient } from '@/services/cache';
 import { http } from '@/services/http';
 import { keepReadsFresh } from '@/services/refetching';
 import { restoreSession } from '@/services/session';
@@ -13,10 +18,6 @@ import { useToasts } from '@/stores/toasts';
 
 import { drillAmong, on } from '../../../e2e/support/lending';
 import { newPerson, rememberSignIn } from '../../test/people';
-
-import { useChange } from './useChange';
-import { cachedRow, usePages } from './usePages';
-import { useRead } from './useRead';
 
 const wrapper = (props) => createElement(QueryClientProvider, { client: queryClient, ...props });
 const mount = (hook) => renderHook(hook, { wrapper }).result;
@@ -52,6 +53,20 @@ test('a record that answers 404 leaves every list and the stored cache', async (
   await waitFor(() => expect(list.current.data).toEqual([]));
   expect(read.current).toMatchObject({ data: undefined, error: { gone: true } });
   expect(cachedRow(api.listFoldItems, item.id)).toBeUndefined();
+  await waitFor(async () => expect(await stored()).not.toContain('Drill'));
+});
+
+test('an item that is no longer shared is forgotten when its Fold is refreshed', async () => {
+  const { ada, fold, item } = await street();
+  queryClient.setQueryData(keyOf(api.getItem, on(item)), await call(api.getItem, on(item)));
+  const filtered = renderHook(() => useFoldItems(fold.id, '', true), { wrapper });
+  const grid = mount(() => useFoldItems(fold.id, '', false));
+  await settled();
+  filtered.unmount();
+  await waitFor(async () => expect(await stored()).toContain('Charge it'));
+
+  await ada.call('archiveItem', on(item));
+  await act(() => grid.current.refetch());
   await waitFor(async () => expect(await stored()).not.toContain('Drill'));
 });
 
