@@ -29,7 +29,7 @@ export function FoldScreen({ navigation, route }: ScreenProps<'Fold'>) {
   // Nothing here waits for the Fold itself, so every read sets out at once.
   const { data: fold, refetch } = useFold(id);
   const members = useMembers(id);
-  const { hasItems } = useHasItems();
+  const { hasItems } = useHasItems(!fold?.itemCount);
   const summary = <>{fold && <FoldSummary fold={fold} />}</>;
   const addItem = () => navigation.navigate('NewItem', { foldId: id });
 

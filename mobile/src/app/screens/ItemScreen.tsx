@@ -1,4 +1,5 @@
 import { Button } from '@/components/Button';
+import { FurtherDown } from '@/components/FurtherDown';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
@@ -55,16 +56,20 @@ export function ItemScreen({ route, navigation }: ScreenProps<'Item'>) {
             <PassAlongCard item={loaded} />
             {mine && <OpenLoans item={loaded} />}
             <ItemFacts item={loaded} mine={mine} />
-            {mine && <ItemAudience item={loaded} myFolds={myFolds} />}
           </>
         )}
       </QueryView>
-      {mine && <ItemLoans query={loans} />}
-      {mine && item && (
-        <Section title="Manage">
-          <PassAlongRow item={item} />
-          <ShelvingRows item={item} shelving={shelving} />
-        </Section>
+      {mine && (
+        <FurtherDown>
+          {item && <ItemAudience item={item} myFolds={myFolds} />}
+          <ItemLoans query={loans} />
+          {item && (
+            <Section title="Manage">
+              <PassAlongRow item={item} />
+              <ShelvingRows item={item} shelving={shelving} />
+            </Section>
+          )}
+        </FurtherDown>
       )}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { Loan } from '@folds/contract';
 import { useState, type ReactNode } from 'react';
 
+import { FurtherDown } from '@/components/FurtherDown';
 import { RowGroup } from '@/components/RowGroup';
 import { SettingRow } from '@/components/SettingRow';
 import { today } from '@/services/dates';
@@ -51,8 +52,10 @@ export function LoanDetail({ loan, warning, more }: LoanDetailProps) {
         </RowGroup>
       )}
       {loan.events.length > 0 && <Timeline loan={loan} />}
-      <LoanFacts loan={loan} />
-      {more}
+      <FurtherDown>
+        <LoanFacts loan={loan} />
+        {more}
+      </FurtherDown>
       {sheet && (
         <StepSheet {...sheet} loan={loan} onClose={() => setSheet({ ...sheet, open: false })} />
       )}
