@@ -11,7 +11,7 @@ export const signIn = {
   revokePath: '/auth/revoke',
   /**
    * Takes `redirect_uri`, and returns there once the password is changed. Every device is then
-   * signed out but the one whose `session_id` is also given. `username` fills in that field.
+   * signed out but the one whose `session_id` hashes to `keep`. `username` fills in that field.
    */
   changePasswordPath: '/auth/password',
   phoneReturnUrl: 'folds://auth',

@@ -52,7 +52,7 @@ jest.mock('expo-crypto', () => {
     randomUUID,
     CryptoDigestAlgorithm: { SHA256: 'sha256' },
     CryptoEncoding: { BASE64: 'base64' },
-    digestStringAsync: async (algorithm, text, { encoding }) =>
+    digestStringAsync: async (algorithm, text, { encoding } = { encoding: 'hex' }) =>
       createHash(algorithm).update(text).digest(encoding),
   };
 });

@@ -1,4 +1,5 @@
 import { signIn } from '@folds/contract';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
 import { openAuthPage, returnUrl } from '@/features/auth/authPages';
 import { secret } from '@/services/secrets';
@@ -15,7 +16,8 @@ export async function changePassword(username: string): Promise<void> {
   if (!session) return;
   const query = new URLSearchParams({
     redirect_uri: returnUrl(),
-    session_id: session.id,
+    // The id itself can end the sign-in, so it stays out of the browser's history.
+    keep: await digestStringAsync(CryptoDigestAlgorithm.SHA256, session.id),
     username,
   });
   const link = await openAuthPage(`${serverUrl()}${signIn.changePasswordPath}?${query}`);

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { describe, expect, test } from 'vitest';
 
 import { injected, PASSWORD, signedInWith } from '../../../test/sign-in';
@@ -26,9 +28,8 @@ describe('changing a password', () => {
   test('keeps the device that asked, and signs out the others', async () => {
     const [ada, ben] = [await world.person(), await world.person()];
     const phone = await signIn(ada.username, PASSWORD);
-    expect(await change(ada.username, PASSWORD, { session_id: phone.session_id })).toBe(
-      'folds://auth'
-    );
+    const keep = createHash('sha256').update(phone.session_id).digest('hex');
+    expect(await change(ada.username, PASSWORD, { keep })).toBe('folds://auth');
 
     const devices = [signedInWith(world, phone), ada.inject, ben.inject];
     expect(await Promise.all(devices.map(isSignedIn))).toEqual([true, false, true]);

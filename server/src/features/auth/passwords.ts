@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { hash } from '@node-rs/argon2';
+import { sql } from 'kysely';
 
 import { DAY, later } from '../../platform/clock';
 import { conflict } from '../../platform/errors';
@@ -20,7 +21,7 @@ export async function setPassword(
   { system }: JobContext,
   { userId, passwordId }: Proof,
   password: string,
-  keptSession?: string
+  keptSessionHash?: string
 ) {
   const passwordHash = await hash(password);
   await system.transaction(async (db) => {
@@ -34,7 +35,11 @@ export async function setPassword(
     await db
       .deleteFrom('sessions')
       .where('userId', '=', userId)
-      .where('id', 'is distinct from', keptSession ?? null)
+      .where(
+        sql`encode(sha256(id::text::bytea), 'hex')`,
+        'is distinct from',
+        keptSessionHash ?? null
+      )
       .execute();
   });
 }

@@ -18,18 +18,22 @@ const changeFields = z.object({ username, password: currentPassword, new_passwor
 export const changePasswordPage = (
   context: JobContext,
   redirectUri: ReturnAddress
-): Page<{ redirect_uri: string; session_id?: string }> => ({
+): Page<{ redirect_uri: string; keep?: string }> => ({
   path: signIn.changePasswordPath,
   summary: 'Change a password, which signs out the other devices',
   link: z.object({
     redirect_uri: redirectUri,
-    session_id: z.uuid().optional().describe('The sign-in to keep.'),
+    keep: z
+      .hash('sha256')
+      .toLowerCase()
+      .optional()
+      .describe('The SHA-256, in hex, of the `session_id` to keep.'),
   }),
   fields: changeFields,
 
   form: async (link, typed) => ({
     title: 'Change password',
-    text: link.session_id
+    text: link.keep
       ? 'Your other devices will be signed out.'
       : 'You will be signed out on every device.',
     inputs: [
@@ -43,7 +47,7 @@ export const changePasswordPage = (
   async submit(link, request) {
     const fields = readFields(changeFields, request);
     const proof = await checkPassword(context, { ...fields, address: request.ip });
-    await setPassword(context, proof, fields.new_password, link.session_id);
+    await setPassword(context, proof, fields.new_password, link.keep);
     return link.redirect_uri;
   },
 });
