@@ -35,7 +35,7 @@ export const incident = z.object({
   borrower: person,
   role: z.enum(['owner', 'borrower']).describe("The caller's."),
   comments: z.array(
-    z.object({ id, authorId: id, author: person, body: z.string(), at: timestamp })
+    z.object({ id, incidentId: id, authorId: id, author: person, body: z.string(), at: timestamp })
   ),
   actions: z.array(z.enum(['comments', 'propose', 'accept', 'close'])),
 });

@@ -58,6 +58,7 @@ export type LoanEventKind = z.infer<typeof loanEventKind>;
 
 const loanEvent = z.object({
   id,
+  loanId: id,
   kind: loanEventKind,
   actorId: id.nullable().describe('Null when the server or its host acted.'),
   note: z.string().nullable(),

@@ -18,7 +18,7 @@ export const tripSummary = z.object({
 export type TripSummary = z.infer<typeof tripSummary>;
 
 export const trip = tripSummary.extend({
-  items: z.array(z.object({ loanId: id, packed: z.boolean(), loan: loanSummary })),
+  items: z.array(z.object({ tripId: id, loanId: id, packed: z.boolean(), loan: loanSummary })),
 });
 export type Trip = z.infer<typeof trip>;
 

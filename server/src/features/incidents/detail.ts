@@ -14,7 +14,8 @@ const photoPaths = sql<string[]>`array(
 
 const comments = sql<Incident['comments']>`(
   select coalesce(json_agg(json_build_object(
-    'id', id, 'authorId', author_id, 'author', ${personIn('comment.authorId')}, 'body', body, 'at', at
+    'id', id, 'incidentId', incident_id, 'authorId', author_id,
+    'author', ${personIn('comment.authorId')}, 'body', body, 'at', at
   ) order by seq), '[]')
   from incident_comments comment where incident_id = incidents.id)`;
 

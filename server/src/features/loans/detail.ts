@@ -67,7 +67,8 @@ export function toLoanSummary(row: LoanRow, now: Date): LoanSummary {
 
 const events = sql<Loan['events']>`(
   select coalesce(json_agg(json_build_object(
-    'id', id, 'kind', kind, 'actorId', actor_id, 'note', note, 'untilDate', until_date, 'at', at
+    'id', id, 'loanId', loan_id, 'kind', kind, 'actorId', actor_id,
+    'note', note, 'untilDate', until_date, 'at', at
   ) order by seq), '[]')
   from loan_events where loan_id = loans.id)`;
 

@@ -56,6 +56,7 @@ export async function getTrip(caller: Caller, id: string): Promise<Trip> {
     itemCount: rows.length,
     packedCount: rows.filter((row) => row.packed).length,
     items: rows.map(({ packed, ...loan }) => ({
+      tripId: id,
       loanId: loan.id,
       packed,
       loan: toLoanSummary(loan, caller.now),
