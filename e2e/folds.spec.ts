@@ -1,5 +1,5 @@
 import { button, expect, signUp, test, title, toast } from './support';
-import { foldOf, itemIn, on } from './support/lending';
+import { foldOf, itemIn } from './support/lending';
 
 const confirmIn = (page, name) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true });
