@@ -13,13 +13,13 @@ step() {
   "${@:2}"
 }
 
-# aside TITLE COMMAND…: starts it at the lowest priority, so that it never holds up a test.
+# aside TITLE COMMAND…: starts it at a low priority, so that it gives way to the tests.
 aside() {
   aside_title=$1
   # Job control gives it a process group, through which all that it starts can be stopped.
   set -m
   (
-    renice -n 19 -p "$BASHPID" >/dev/null
+    renice -n 10 -p "$BASHPID" >/dev/null
     "${@:2}"
   ) </dev/null &>"$scratch/aside" &
   aside_pid=$!
