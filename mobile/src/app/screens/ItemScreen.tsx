@@ -56,12 +56,12 @@ export function ItemScreen({ route, navigation }: ScreenProps<'Item'>) {
             <PassAlongCard item={loaded} />
             {mine && <OpenLoans item={loaded} />}
             <ItemFacts item={loaded} mine={mine} />
+            {mine && <ItemAudience item={loaded} myFolds={myFolds} />}
           </>
         )}
       </QueryView>
       {mine && (
         <FurtherDown>
-          {item && <ItemAudience item={item} myFolds={myFolds} />}
           <ItemLoans query={loans} />
           {item && (
             <Section title="Manage">
