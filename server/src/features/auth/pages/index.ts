@@ -6,6 +6,7 @@ import type { JobContext } from '../../../platform/scheduler';
 import type { OAuth } from '../oauth';
 
 import { authorizePage } from './authorize';
+import { serveFont } from './font';
 import { changePasswordPage, resetPasswordPage } from './password';
 import { returnAddress } from './return-address';
 import { servePage } from './serve-page';
@@ -24,6 +25,7 @@ export async function servePages(
     logLevel: 'debug',
   });
 
+  serveFont(app);
   const redirectUri = returnAddress(app, context.config);
   servePage(app, authorizePage(context, oauth, redirectUri));
   servePage(app, changePasswordPage(context, redirectUri));

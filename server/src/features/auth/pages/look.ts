@@ -1,3 +1,4 @@
+import { FONT_PATH } from './font';
 import { html } from './html';
 
 export const logo = html`<svg role="img" aria-label="Folds" viewBox="-30 -30 160 160">
@@ -8,13 +9,19 @@ export const logo = html`<svg role="img" aria-label="Folds" viewBox="-30 -30 160
 
 /** The app's own sign-in card, in the colours of LOOK.md. */
 export const styles = html`<style>
+  @font-face {
+    font-family: Inter;
+    font-weight: 100 900;
+    font-display: fallback;
+    src: url(${FONT_PATH});
+  }
   :root {
     color-scheme: light dark;
     --page: #f8fafc;
     --card: #ffffff;
     --ink: #111827;
     --muted: #6b7280;
-    --edge: #8a92a0;
+    --edge: #868e9c;
     --brand: #6d28d9;
     --danger: #b91c1c;
     --danger-tint: #fee2e2;

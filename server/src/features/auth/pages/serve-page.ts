@@ -41,6 +41,7 @@ function securityPolicy(redirectUri?: string) {
     "default-src 'none'",
     "style-src 'unsafe-inline'",
     'img-src data:',
+    "font-src 'self'",
     "base-uri 'none'",
     "frame-ancestors 'none'",
     `form-action 'self' ${way ?? ''}`,
