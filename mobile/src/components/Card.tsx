@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, use } from 'react';
 import { View } from 'react-native';
 
 import { shadows } from '@/theme/tokens';
 
+import { InSheet } from './InSheet';
 import { Tappable } from './Tappable';
 
 interface CardProps extends PropsWithChildren {
@@ -16,9 +17,16 @@ interface CardProps extends PropsWithChildren {
 }
 
 export function Card({ onPress, padded = true, className, ...props }: CardProps) {
+  // A sheet has a card's own colour, so there a line marks the edge.
+  const outlined = use(InSheet);
   const look = {
-    style: shadows.card,
-    className: clsx('rounded-card bg-card', padded ? 'p-4' : 'overflow-hidden', className),
+    style: outlined ? undefined : shadows.card,
+    className: clsx(
+      'rounded-card bg-card',
+      outlined && 'border border-line',
+      padded ? 'p-4' : 'overflow-hidden',
+      className
+    ),
   };
   return onPress ? (
     <Tappable onPress={onPress} {...look} {...props} />

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -39,15 +40,7 @@ export function Field({ label, hint, error, aside, noteId, className, children }
       </View>
       {children}
       {error ? (
-        <Text
-          key="error"
-          id={noteId}
-          role="alert"
-          aria-live="polite"
-          variant="detail"
-          color="danger">
-          {error}
-        </Text>
+        <FieldError id={noteId} message={error} />
       ) : hint ? (
         <Text id={noteId} variant="detail">
           {hint}

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,7 +9,8 @@ import { BackButton } from './BackButton';
 import { Text } from './Text';
 import { WaveBackdrop, waveHeight } from './WaveBackdrop';
 
-const buttonWidth = 44;
+/** In a browser a new screen moves the focus to its title, which the Tab key still skips. */
+const takesFocus = { tabIndex: -1 };
 
 interface HeaderProps {
   title: string;
@@ -19,32 +20,22 @@ interface HeaderProps {
 
 export function Header({ title, back, actions }: HeaderProps) {
   const { top } = useSafeAreaInsets();
-  // The left side mirrors the right, which keeps the title centred.
-  const [sideWidth, setSideWidth] = useState(buttonWidth);
-
   return (
-    <View style={{ paddingTop: top, paddingBottom: waveHeight }}>
+    <View className="z-10" style={{ paddingTop: top, paddingBottom: waveHeight }}>
       <StatusBar style="light" />
       <WaveBackdrop solidHeight={top + headerBarHeight} />
       <View style={{ height: headerBarHeight }} className="flex-row items-center gap-1 px-2 pt-2">
-        <View style={{ width: sideWidth }} className="items-start">
-          {back && <BackButton />}
-        </View>
+        <View className="w-11">{back && <BackButton />}</View>
         <Text
           variant="title"
           color="onPrimary"
           level={1}
           numberOfLines={1}
-          className="flex-1 text-center">
+          {...takesFocus}
+          className="flex-1 text-center web:outline-none">
           {title}
         </Text>
-        <View
-          className="min-w-11 flex-row justify-end"
-          onLayout={({ nativeEvent }) =>
-            setSideWidth(Math.max(buttonWidth, nativeEvent.layout.width))
-          }>
-          {actions}
-        </View>
+        <View className="w-11">{actions}</View>
       </View>
     </View>
   );

@@ -25,7 +25,7 @@ export function IconButton({ icon, label, color = 'muted', badge = 0, ...props }
       )}
       {...props}>
       <Icon name={icon} size={24} color={color} />
-      <View className="absolute right-0 top-0">
+      <View className="absolute -right-1.5 -top-0.5">
         <Badge count={badge} />
       </View>
     </Tappable>

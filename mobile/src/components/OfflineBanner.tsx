@@ -1,12 +1,9 @@
 import { View } from 'react-native';
 
-import { useOnline } from '@/stores/connection';
-
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function OfflineBanner() {
-  if (useOnline()) return null;
   return (
     <View
       role="status"

@@ -42,18 +42,26 @@ export function Row({
   onPress,
   ...control
 }: RowProps) {
-  const chevron = onPress && !action && !trailing && (
+  const chevron = onPress && !control.disabled && !action && !trailing && (
     <Icon name="chevron-forward" size={18} color="edge" />
   );
   const content = (
     <>
-      {leading}
+      {leading ? (
+        // Centred on a short row, and near the top of a tall one.
+        <View
+          className={clsx(
+            'max-h-20 flex-row items-center gap-3 self-stretch',
+            control.disabled && 'opacity-50'
+          )}>
+          {leading}
+        </View>
+      ) : null}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
         <View className="shrink grow basis-[7rem] gap-0.5">
           <Text
             variant={unread === false ? 'body' : 'strong'}
-            color={destructive ? 'danger' : 'ink'}
-            numberOfLines={3}>
+            color={control.disabled ? 'muted' : destructive ? 'danger' : 'ink'}>
             {title}
           </Text>
           {subtitle ? <Text variant="detail">{subtitle}</Text> : null}
@@ -82,6 +90,8 @@ export function Row({
       {onPress ? (
         <Tappable
           onPress={onPress}
+          // The second line says why a row is disabled, so it must stay readable.
+          dimsWhenDisabled={false}
           className={clsx(look, 'rounded-card web:-outline-offset-2')}
           {...control}>
           {content}

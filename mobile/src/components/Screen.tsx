@@ -1,15 +1,18 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type PropsWithChildren, type ReactNode, use } from 'react';
+import { type PropsWithChildren, type ReactNode, use, useMemo } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOnline } from '@/stores/connection';
 import { gutter } from '@/theme/tokens';
 
 import { AddButton, type AddButtonProps } from './AddButton';
 import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenScroll } from './ScreenScroll';
-import { BottomClearance } from './useScreenPadding';
+import { useKeyboardFocus } from './useKeyboardFocus';
+import { Clearance } from './useScreenPadding';
+import { waveHeight } from './WaveBackdrop';
 
 const addButtonClearance = 72;
 
@@ -17,8 +20,10 @@ interface ScreenProps extends PropsWithChildren {
   title: string;
   /** Shown on every screen but the tabs, unless told otherwise. */
   back?: boolean;
-  /** IconButtons with `color="onPrimary"`, at the header's right. */
+  /** One IconButton with `color="onPrimary"`, at the header's right. */
   actions?: ReactNode;
+  /** Stays under the header while the rest scrolls. */
+  pinned?: ReactNode;
   /** False for a list that scrolls itself, which then pads itself with `useScreenPadding`. */
   scroll?: boolean;
   /** Pull to refresh. The spinner stays until the promise settles. */
@@ -32,6 +37,7 @@ export function Screen({
   title,
   back,
   actions,
+  pinned,
   scroll = true,
   onRefresh,
   footer,
@@ -42,17 +48,23 @@ export function Screen({
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const homeBar = isTab ? 0 : insets.bottom;
   const contentInset = footer ? 0 : homeBar;
+  const online = useOnline();
+  // Content scrolls away under the wave, unless something stands between the two.
+  const top = online && !pinned ? waveHeight : 0;
+  const bottom = contentInset + (add ? addButtonClearance : 0);
+  const clearance = useMemo(() => ({ top, bottom }), [top, bottom]);
 
   return (
     // Android draws edge to edge and no longer resizes for the keyboard, so it is padded like iOS.
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View role="main" className="flex-1 bg-page">
+      <View ref={useKeyboardFocus()} role="main" className="flex-1 bg-page">
         <Header title={title} back={back ?? !isTab} actions={actions} />
-        <OfflineBanner />
-        <View className="flex-1">
-          <BottomClearance value={contentInset + (add ? addButtonClearance : 0)}>
+        {!online && <OfflineBanner />}
+        {pinned ? <View className="px-4 pb-1 pt-2">{pinned}</View> : null}
+        <View className="flex-1" style={{ marginTop: -top }}>
+          <Clearance value={clearance}>
             {scroll ? <ScreenScroll onRefresh={onRefresh}>{children}</ScreenScroll> : children}
-          </BottomClearance>
+          </Clearance>
           {add && (
             <View className="absolute right-4" style={{ bottom: contentInset + gutter }}>
               <AddButton {...add} />

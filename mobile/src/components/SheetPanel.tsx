@@ -75,7 +75,11 @@ export function SheetPanel({
             <View className="rounded-t-sheet bg-card px-2 pb-1 pt-2">
               <View className="h-1 w-9 self-center rounded-full bg-line" />
               <View className="flex-row items-center pl-11">
-                <Text variant="heading" level={2} numberOfLines={2} className="flex-1 text-center">
+                <Text
+                  variant="heading"
+                  level={2}
+                  numberOfLines={2}
+                  className="flex-1 py-2 text-center">
                   {title}
                 </Text>
                 <IconButton icon="close" label="Close" onPress={onRequestClose} />

@@ -10,13 +10,16 @@ export interface TapProps {
   changes?: boolean;
 }
 
-type TappableProps = TapProps & Omit<PressableProps, keyof TapProps>;
+interface TappableProps extends TapProps, Omit<PressableProps, keyof TapProps> {
+  dimsWhenDisabled?: boolean;
+}
 
 /** What every control is made of: a role, a 44-point target, a pressed look and the offline guard. */
 export function Tappable({
   onPress,
   disabled,
   changes = false,
+  dimsWhenDisabled = true,
   role = 'button',
   className,
   ...props
@@ -38,8 +41,8 @@ export function Tappable({
       onPress={() => press()}
       {...(role !== 'button' && { onKeyDown })}
       className={clsx(
-        'min-h-11 min-w-11 active:opacity-60',
-        (disabled || blocked) && 'opacity-50',
+        'min-h-11 min-w-11 active:opacity-60 web:scroll-my-10',
+        (disabled ? dimsWhenDisabled : blocked) && 'opacity-50',
         className
       )}
       {...props}

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 const variants = {
-  code: 'font-heavy text-4xl tracking-wider',
+  code: 'font-heavy text-[36px] leading-[40px] tracking-wider',
   display: 'font-heavy text-2xl',
   title: 'font-heavy text-xl',
   heading: 'font-heavy text-lg',
@@ -26,6 +26,9 @@ const colors = {
   neutral: 'text-neutral',
 };
 
+/** A phone breaks a word that is wider than its place, and a browser must be told to. */
+const wraps = 'web:[overflow-wrap:anywhere]';
+
 export type TextColor = keyof typeof colors;
 
 interface TextProps extends NativeTextProps {
@@ -41,7 +44,7 @@ export function Text({ variant = 'body', color, level, className, ...props }: Te
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      className={clsx(variants[variant], colors[color ?? usualColor], className)}
+      className={clsx(wraps, variants[variant], colors[color ?? usualColor], className)}
       {...props}
     />
   );

@@ -42,7 +42,10 @@ export function TextField({
         accessibilityHint={error ?? hint}
         placeholderTextColor={palette.muted}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={clsx(fieldBox(error), input.multiline && 'max-h-48 min-h-24')}
+        className={clsx(
+          fieldBox(error),
+          input.multiline && 'max-h-48 min-h-24 web:leading-normal web:[field-sizing:content]'
+        )}
         {...input}
       />
     </Field>

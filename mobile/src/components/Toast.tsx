@@ -11,10 +11,10 @@ import { Text } from './Text';
 import { toneIcons } from './toneIcons';
 
 export function Toast({ message, tone = 'neutral', onPress }: ToastMessage) {
-  const look = clsx('flex-row items-center gap-3 rounded-card px-4 py-3.5', tints[tone]);
+  const look = clsx('min-h-12 flex-row items-center gap-2 rounded-card px-3 py-2.5', tints[tone]);
   const content = (
     <>
-      <Icon name={toneIcons[tone]} size={22} color={tone} />
+      <Icon name={toneIcons[tone]} color={tone} />
       <Text variant="label" className="flex-1">
         {message}
       </Text>

@@ -4,7 +4,7 @@ import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast, useToasts } from '@/stores/toasts';
-import { columnWidth, headerBarHeight } from '@/theme/tokens';
+import { columnWidth } from '@/theme/tokens';
 
 import { Toast } from './Toast';
 
@@ -17,7 +17,10 @@ const styles = StyleSheet.create({
 const duration = (message: string, tappable: boolean) =>
   Math.max(tappable ? 8000 : 4000, message.length * 70);
 
-/** A live region under the header's buttons, which stays mounted so that changes are read out. */
+/**
+ * A live region, which stays mounted so that changes are read out. It lies over the title and
+ * between the header's buttons, where it hides nothing that a person is about to read or tap.
+ */
 function ToastRegion({ children }: PropsWithChildren) {
   const { width } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
@@ -28,10 +31,10 @@ function ToastRegion({ children }: PropsWithChildren) {
     <View
       id="toasts"
       role="status"
-      className="px-4"
+      className="px-14"
       style={[
         tappable ? styles.tappable : styles.seeThrough,
-        { width: Math.min(width, columnWidth), paddingTop: statusBar + headerBarHeight + 4 },
+        { width: Math.min(width, columnWidth), paddingTop: statusBar + 12 },
       ]}>
       {children}
     </View>

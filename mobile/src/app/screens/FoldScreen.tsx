@@ -1,6 +1,5 @@
 import type { Fold } from '@folds/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { LoadingState } from '@/components/LoadingState';
@@ -37,6 +36,7 @@ export function FoldScreen({ navigation, route }: ScreenProps<'Fold'>) {
     <Screen
       title={fold?.name ?? 'Fold'}
       scroll={false}
+      pinned={<Segmented label="In this Fold" options={tabsOf(fold)} value={tab} onChange={setTab} />}
       add={tab === 'items' ? { label: 'Add an item', changes: true, onPress: addItem } : undefined}
       actions={
         <IconButton
@@ -46,9 +46,6 @@ export function FoldScreen({ navigation, route }: ScreenProps<'Fold'>) {
           onPress={() => navigation.navigate('FoldSettings', { id })}
         />
       }>
-      <View className="px-4 pb-1 pt-2">
-        <Segmented label="In this Fold" options={tabsOf(fold)} value={tab} onChange={setTab} />
-      </View>
       {tab === 'items' ? (
         <FoldItems
           foldId={id}

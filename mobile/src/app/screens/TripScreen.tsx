@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -15,29 +16,31 @@ export function TripScreen({ route, navigation }: ScreenProps<'Trip'>) {
   const [editing, setEditing] = useState(false);
   const trip = query.data;
 
-  const actions = trip && (
-    <>
-      <IconButton
-        icon="create-outline"
-        label="Edit trip"
-        color="onPrimary"
-        changes
-        onPress={() => setEditing(true)}
-      />
-      <IconButton
-        icon="trash-outline"
-        label="Delete trip"
-        color="onPrimary"
-        changes
-        onPress={() => deleteTrip(trip)}
-      />
-    </>
+  const edit = trip && (
+    <IconButton
+      icon="create-outline"
+      label="Edit trip"
+      color="onPrimary"
+      changes
+      onPress={() => setEditing(true)}
+    />
   );
 
   return (
-    <Screen title={trip?.name ?? 'Trip'} actions={actions} onRefresh={query.refetch}>
+    <Screen title={trip?.name ?? 'Trip'} actions={edit} onRefresh={query.refetch}>
       <QueryView query={query} gone="This trip was deleted.">
-        {(loaded) => <Checklist trip={loaded} />}
+        {(loaded) => (
+          <>
+            <Checklist trip={loaded} />
+            <Button
+              label="Delete trip"
+              variant="quietDanger"
+              className="mt-auto"
+              changes
+              onPress={() => deleteTrip(loaded)}
+            />
+          </>
+        )}
       </QueryView>
       {trip && <TripSheet trip={trip} open={editing} onClose={() => setEditing(false)} />}
     </Screen>

@@ -8,7 +8,8 @@ import policy from '../privacy-policy.md';
 /** Draws the parts of Markdown that the policy uses with the kit's text, so it follows the theme. */
 const rules: RenderRules = {
   body: ({ key }, children) => (
-    <View key={key} className="gap-3">
+    // It takes the focus so that the arrow keys can scroll it.
+    <View key={key} role="article" tabIndex={0} className="gap-3">
       {children}
     </View>
   ),

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { Notice } from '@/components/Notice';
 
 import { startSignIn, useSignInFlow } from '../signInFlow';
 
@@ -10,17 +9,7 @@ export function SignInButtons() {
   const { busy, problem } = useSignInFlow();
   return (
     <View className="gap-3">
-      {problem && (
-        <View
-          role="alert"
-          aria-live="polite"
-          className="flex-row items-center gap-2 rounded-control bg-danger-tint p-3">
-          <Icon name="alert-circle-outline" color="danger" />
-          <Text variant="detail" color="danger" className="flex-1">
-            {problem}
-          </Text>
-        </View>
-      )}
+      {problem && <Notice tone="danger" message={problem} />}
       <Button
         label="Sign in"
         loading={busy === 'sign-in'}

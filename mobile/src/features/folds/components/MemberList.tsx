@@ -1,6 +1,5 @@
 import { limits, type Fold, type Member } from '@folds/contract';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/IconButton';
@@ -63,7 +62,7 @@ export function MemberList({ fold, members }: { fold: Fold; members: Member[] })
           : 'Know someone who should be here? Ask the admin to invite them.'}
       </Text>
       <Sheet title={chosen?.displayName ?? ''} open={open} onClose={close}>
-        <View className="-mx-4">
+        <RowGroup>
           <SettingRow
             icon="key-outline"
             title="Hand over the admin role"
@@ -77,7 +76,7 @@ export function MemberList({ fold, members }: { fold: Fold; members: Member[] })
             changes
             onPress={pick(remove)}
           />
-        </View>
+        </RowGroup>
       </Sheet>
     </>
   );

@@ -31,7 +31,7 @@ export function Overview({ home, onCreate }: { home: Home; onCreate: () => void 
             onPress={() => navigation.navigate('NewItem')}
           />
           <ShortcutTile
-            icon="map-outline"
+            icon="briefcase-outline"
             tone="info"
             label="Trips"
             onPress={() => navigation.navigate('Trips')}

@@ -28,7 +28,7 @@ export function IncidentForm({ loanId, onOpened }: IncidentFormProps) {
     <>
       {incomplete && (
         <Text variant="detail" color="danger" className="text-center">
-          Check the parts marked in red.
+          Something above needs another look.
         </Text>
       )}
       <Button label="Open incident" changes loading={saving} onPress={save} />

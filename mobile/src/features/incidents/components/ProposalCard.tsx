@@ -29,26 +29,30 @@ export function ProposalCard({ incident }: { incident: Incident }) {
       <View className="gap-3" aria-live="polite">
         <View className="flex-row items-start gap-3">
           <IconSquare icon={icon} size={56} />
-          <View className="flex-1">
-            <Text variant="detail">{nameOf(incident, proposedBy)} proposed</Text>
-            <Text variant="title" level={2}>
-              {label}
-            </Text>
-            <Text variant="detail">{description}</Text>
+          <View className="flex-1 flex-row flex-wrap items-start gap-2">
+            <View className="shrink grow basis-[8.5rem]">
+              <Text variant="detail">{nameOf(incident, proposedBy)} proposed</Text>
+              <Text variant="title" level={2}>
+                {label}
+              </Text>
+              <Text variant="detail">{description}</Text>
+            </View>
+            <Pill {...status} />
           </View>
-          <Pill {...status} />
         </View>
         <Text>{sentence}</Text>
-        <View className="flex-row flex-wrap gap-2">
-          {roles.map((role) => {
-            const who = nameOf(incident, incident[role].id);
-            return incident[`${role}Accepted`] ? (
-              <Pill key={role} label={`${who} accepted`} tone="success" icon="checkmark" />
-            ) : (
-              <Pill key={role} label={`${who}: not yet`} icon="time-outline" />
-            );
-          })}
-        </View>
+        {!incident.memberLeft && (
+          <View className="flex-row flex-wrap gap-2">
+            {roles.map((role) => {
+              const who = nameOf(incident, incident[role].id);
+              return incident[`${role}Accepted`] ? (
+                <Pill key={role} label={`${who} accepted`} tone="success" icon="checkmark" />
+              ) : (
+                <Pill key={role} label={`${who}: not yet`} icon="time-outline" />
+              );
+            })}
+          </View>
+        )}
       </View>
       {actions.includes('propose') && (
         <View className="gap-2">

@@ -21,14 +21,21 @@ interface ItemTileProps {
 export const ItemTile = memo(function ItemTile({ item, mine, onPick }: ItemTileProps) {
   const navigation = useNavigation();
   const due = dueBack(item);
-  const spoken = [item.name, availabilityLooks[item.availability].label, due, mine && 'Yours'];
+  const spoken = [item.name, due, availabilityLooks[item.availability].label, mine && 'Yours'];
 
   return (
     <Card
       padded={false}
-      className="grow"
+      // Reversed, so that the words stand in the order in which they are spoken.
+      className="grow flex-col-reverse"
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => (onPick ? onPick(item) : navigation.navigate('Item', { id: item.id }))}>
+      <View className="grow gap-0.5 px-3 pb-3 pt-2.5">
+        <Text variant="strong" numberOfLines={2}>
+          {item.name}
+        </Text>
+        {due && <Text variant="caption">{due}</Text>}
+      </View>
       <View>
         <Photo path={item.photoPath} size="thumb" className="aspect-square w-full" />
         <View className="absolute bottom-2 left-2 right-2">
@@ -41,12 +48,6 @@ export const ItemTile = memo(function ItemTile({ item, mine, onPick }: ItemTileP
             </Text>
           </View>
         )}
-      </View>
-      <View className="gap-0.5 px-3 pb-3 pt-2.5">
-        <Text variant="strong" numberOfLines={2}>
-          {item.name}
-        </Text>
-        {due && <Text variant="caption">{due}</Text>}
       </View>
     </Card>
   );

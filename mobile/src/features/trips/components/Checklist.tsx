@@ -29,7 +29,7 @@ export function Checklist({ trip }: { trip: Trip }) {
   if (trip.itemCount === 0) {
     return (
       <EmptyState
-        icon="bag-handle-outline"
+        icon="briefcase-outline"
         title={packingOf(trip)}
         message={`Add what you’re borrowing for ${dates}, or ask for something new.`}>
         {addItem}

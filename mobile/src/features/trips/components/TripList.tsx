@@ -20,7 +20,10 @@ export function TripList({ onPlan }: { onPlan: () => void }) {
         <Card padded={false}>
           <Row
             leading={
-              <IconSquare icon="map-outline" tone={trip.endDate < today() ? 'neutral' : 'brand'} />
+              <IconSquare
+                icon="briefcase-outline"
+                tone={trip.endDate < today() ? 'neutral' : 'brand'}
+              />
             }
             title={trip.name}
             subtitle={`${formatDateRange(trip.startDate, trip.endDate)} · ${packingOf(trip)}`}
@@ -30,7 +33,7 @@ export function TripList({ onPlan }: { onPlan: () => void }) {
       )}
       empty={
         <EmptyState
-          icon="map-outline"
+          icon="briefcase-outline"
           title="No trips yet"
           message="List what you’re borrowing for a trip, and tick it off as you pack. Only you see your trips.">
           <Button label="Plan a trip" changes onPress={onPlan} />
