@@ -31,6 +31,8 @@ export function Tabs() {
         headerShown: false,
         tabBarAccessibilityLabel: name,
         tabBarInactiveTintColor: muted,
+        // The bar has room for one short line, so its labels stay as they do on iOS.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: {
           fontFamily: fonts.strong,

@@ -27,7 +27,7 @@ export function Header({ title, back, actions }: HeaderProps) {
       <View style={{ height: headerBarHeight }} className="flex-row items-center gap-1 px-2 pt-2">
         <View className="w-11">{back && <BackButton />}</View>
         <Text
-          variant="title"
+          variant="snug"
           color="onPrimary"
           level={1}
           numberOfLines={1}

@@ -27,8 +27,6 @@ export interface RowProps extends Partial<TapProps> {
   'aria-label'?: string;
 }
 
-const look = 'min-h-14 flex-1 flex-row items-center gap-3 px-4 py-3';
-
 export function Row({
   title,
   subtitle,
@@ -42,6 +40,7 @@ export function Row({
   onPress,
   ...control
 }: RowProps) {
+  const look = clsx('min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4', !action && 'pr-4');
   const chevron = onPress && !control.disabled && !action && !trailing && (
     <Icon name="chevron-forward" size={18} color="edge" />
   );

@@ -79,7 +79,7 @@ export function SheetPanel({
                   variant="heading"
                   level={2}
                   numberOfLines={2}
-                  className="flex-1 py-2 text-center">
+                  className="my-2 flex-1 text-center">
                   {title}
                 </Text>
                 <IconButton icon="close" label="Close" onPress={onRequestClose} />

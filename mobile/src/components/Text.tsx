@@ -2,7 +2,9 @@ import { clsx } from 'clsx';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 const variants = {
-  code: 'font-heavy text-[36px] leading-[40px] tracking-wider',
+  code: 'font-heavy text-[32px] leading-[40px] tracking-wider',
+  /** A title where there is room for only one short line. */
+  snug: 'font-heavy text-xl web:text-[min(1.25rem,26px)]',
   display: 'font-heavy text-2xl',
   title: 'font-heavy text-xl',
   heading: 'font-heavy text-lg',
@@ -13,6 +15,9 @@ const variants = {
   caption: 'font-regular text-xs',
   tag: 'font-strong text-xs',
 };
+
+/** How far a phone's larger text may grow these. Their classes set the same limit for a browser. */
+const mostGrowth: Partial<Record<keyof typeof variants, number>> = { code: 1, snug: 1.3 };
 
 const colors = {
   ink: 'text-ink',
@@ -44,6 +49,7 @@ export function Text({ variant = 'body', color, level, className, ...props }: Te
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={mostGrowth[variant]}
       className={clsx(wraps, variants[variant], colors[color ?? usualColor], className)}
       {...props}
     />

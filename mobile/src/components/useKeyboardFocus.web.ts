@@ -13,7 +13,10 @@ export function useKeyboardFocus() {
 
   useEffect(() => {
     const element = screen.current;
-    if (!inFront || !element) return;
+    if (!element) return;
+    // The tabs that are not showing stay in the page, beneath the one that is.
+    element.inert = !inFront;
+    if (!inFront) return;
 
     // The navigator hides the other screen, and a sheet gives the focus back, within this frame.
     const frame = requestAnimationFrame(() => {

@@ -29,9 +29,7 @@ export function CodeInput({ hint, error, ...input }: CodeInputProps) {
         isFocused ? 'border-2 border-brand' : ['border', error ? 'border-danger' : 'border-edge'],
         index === limits.inviteCodeLength / 2 && 'ml-2'
       )}>
-      <Text variant="title" maxFontSizeMultiplier={1.4}>
-        {symbol}
-      </Text>
+      <Text variant="snug">{symbol}</Text>
     </View>
   );
 

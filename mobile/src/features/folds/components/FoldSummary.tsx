@@ -1,6 +1,5 @@
 import type { Fold } from '@folds/contract';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -14,16 +13,14 @@ import { FoldIcon } from './FoldIcon';
 export function FoldSummary({ fold }: { fold: Fold }) {
   const navigation = useNavigation();
   const invite = (
-    <View className="pr-1">
-      <Button
-        label="Invite"
-        icon="person-add-outline"
-        size="small"
-        // Until someone else is here, inviting is the thing to do.
-        variant={fold.memberCount === 1 ? 'primary' : 'secondary'}
-        onPress={() => navigation.navigate('Invite', { id: fold.id })}
-      />
-    </View>
+    <Button
+      label="Invite"
+      icon="person-add-outline"
+      size="small"
+      // Until someone else is here, inviting is the thing to do.
+      variant={fold.memberCount === 1 ? 'primary' : 'secondary'}
+      onPress={() => navigation.navigate('Invite', { id: fold.id })}
+    />
   );
   return (
     <Card padded={false}>
@@ -31,7 +28,7 @@ export function FoldSummary({ fold }: { fold: Fold }) {
         title={foldKinds[fold.kind].label}
         subtitle={sizeOf(fold)}
         leading={<FoldIcon kind={fold.kind} />}
-        action={fold.role === 'admin' && invite}
+        trailing={fold.role === 'admin' && invite}
       />
     </Card>
   );

@@ -21,7 +21,7 @@ export function InviteCard({ foldName, invite }: { foldName: string; invite: Inv
         <Text variant="detail" className="max-w-full text-center">
           Invite code for {foldName}
         </Text>
-        <Text variant="code" color="brand" selectable maxFontSizeMultiplier={1.2}>
+        <Text variant="code" color="brand" selectable className="text-center">
           {shown}
         </Text>
         <Text variant="detail" className="text-center">

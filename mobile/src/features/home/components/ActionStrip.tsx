@@ -1,6 +1,6 @@
 import type { NeededAction } from '@folds/contract';
 import { useNavigation } from '@react-navigation/native';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -37,6 +37,8 @@ function ActionCard({ action, className }: { action: NeededAction; className?: s
 
 /** All that waits for me. Several cards scroll sideways, with the next one peeping in. */
 export function ActionStrip({ actions }: { actions: NeededAction[] }) {
+  // Never so wide that nothing shows of the next card.
+  const cardWidth = Math.min(304, useWindowDimensions().width - 3 * gutter);
   const [first, second] = actions;
   if (!first) return null;
   return (
@@ -46,7 +48,11 @@ export function ActionStrip({ actions }: { actions: NeededAction[] }) {
           horizontal
           data={actions}
           keyExtractor={(action) => action.kind + placeOf(action).id}
-          renderItem={({ item }) => <ActionCard action={item} className="w-[19rem] grow" />}
+          renderItem={({ item }) => (
+            <View style={{ width: cardWidth }}>
+              <ActionCard action={item} className="grow" />
+            </View>
+          )}
           // The strip runs to the screen's edges, and leaves room for the cards' shadows.
           style={{ margin: -gutter, flexGrow: 0 }}
           contentContainerStyle={{ padding: gutter, gap: 12 }}

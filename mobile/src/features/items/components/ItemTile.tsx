@@ -43,7 +43,12 @@ export const ItemTile = memo(function ItemTile({ item, mine, onPick }: ItemTileP
         </View>
         {mine && (
           <View className="absolute right-2 top-2 rounded-xl bg-scrim/60 px-2.5 py-1">
-            <Text variant="tag" color="onPrimary">
+            {/* A fixed size, or large text would run into the pill below. */}
+            <Text
+              variant="tag"
+              color="onPrimary"
+              allowFontScaling={false}
+              className="web:text-[12px] web:leading-[16px]">
               Yours
             </Text>
           </View>
