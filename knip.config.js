@@ -3,7 +3,11 @@ export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
   workspaces: {
     '.': {
-      entry: ['server/src/cli/main.ts', 'bench/peer/serve.ts'],
+      entry: [
+        'server/src/cli/main.ts',
+        'bench/peer/serve.ts',
+        'e2e/tour/{*.shots,screenshots.config}.ts',
+      ],
       ignoreDependencies: [
         // Fastify's own dependency, held at the last release that runs on Node 20.
         'light-my-request',

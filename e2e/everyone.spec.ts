@@ -16,7 +16,7 @@ function screensInNavigators() {
 test.use({ viewport: { width: 320, height: 568 } });
 
 test('every screen and sheet is accessible and fits a small phone', async ({ tour }) => {
-  test.setTimeout(600_000);
+  test.setTimeout(300_000);
   expect(new Set(tour.screens), 'Each screen has a stop').toEqual(new Set(screensInNavigators()));
 
   const faults: string[] = [];

@@ -36,7 +36,9 @@ export function FoldScreen({ navigation, route }: ScreenProps<'Fold'>) {
     <Screen
       title={fold?.name ?? 'Fold'}
       scroll={false}
-      pinned={<Segmented label="In this Fold" options={tabsOf(fold)} value={tab} onChange={setTab} />}
+      pinned={
+        <Segmented label="In this Fold" options={tabsOf(fold)} value={tab} onChange={setTab} />
+      }
       add={tab === 'items' ? { label: 'Add an item', changes: true, onPress: addItem } : undefined}
       actions={
         <IconButton

@@ -25,7 +25,7 @@ interface PhotoSourcesProps {
 export function PhotoSources({ large, invalid, picking, onPick }: PhotoSourcesProps) {
   const { brand } = usePalette();
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-2">
       {origins.map(({ origin, label, icon }) => {
         const busy = picking === origin;
         return large ? (
@@ -55,7 +55,7 @@ export function PhotoSources({ large, invalid, picking, onPick }: PhotoSourcesPr
             icon={icon}
             variant="secondary"
             size="small"
-            className="flex-1"
+            className="grow"
             loading={busy}
             onPress={() => onPick(origin)}
           />
