@@ -131,7 +131,7 @@ test('the grid pages as it scrolls, and can keep to what is available', async ({
 
   await ada.open(`/folds/${fold.id}`);
   await tile(page, `Thing ${limits.pageSize}`).hover();
-  const drill = button(page, /^Drill, On loan, Due back/);
+  const drill = button(page, /^Drill, Due back .+, On loan/);
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
     expect(await drill.count()).toBe(1);
