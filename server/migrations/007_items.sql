@@ -40,14 +40,17 @@ create table item_visibility (
   item_id uuid not null,
   fold_id uuid not null,
   owner_id uuid not null default me(),
-  -- Copies `items.archived`, so that a Fold's grid and count need no other table to be right.
+  -- Copies of the item's `archived` and `search_name`, so that counting or searching a Fold reads
+  -- one run of an index, and not an item at a time.
   hidden boolean not null default false,
+  search_name text not null default '',
   listed_at timestamptz not null default app_now(),
   primary key (item_id, fold_id),
   foreign key (item_id, owner_id) references items (id, owner_id) on delete cascade,
   foreign key (fold_id, owner_id) references memberships on delete cascade
 );
-create index on item_visibility (fold_id, listed_at desc, item_id desc) include (owner_id) where not hidden;
+create index on item_visibility (fold_id, listed_at desc, item_id desc)
+include (owner_id, search_name) where not hidden;
 create index on item_visibility (owner_id, fold_id);
 
 alter table items enable row level security;
@@ -86,16 +89,21 @@ begin
 end $$;
 grant execute on function lock_item to folds_member;
 
--- Keeps `items.fold_ids` and `item_visibility.hidden`. Argument: the column with the item's id.
+-- Keeps the copies that `items` and `item_visibility` hold of each other.
+-- Argument: the column with the item's id.
 create function copy_audience() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   item uuid := to_jsonb(coalesce(new, old)) ->> tg_argv[0];
   is_archived boolean;
+  words text;
 begin
   -- Locked in a statement of its own, so that the next ones see whatever the lock waited for.
-  select archived into is_archived from items where id = item for no key update;
-  update item_visibility set hidden = is_archived where item_id = item and hidden <> is_archived;
+  -- The name is cut to what an index entry can hold, which is far more than any real name needs.
+  select archived, left(search_name, 500) into is_archived, words
+  from items where id = item for no key update;
+  update item_visibility set hidden = is_archived, search_name = words
+  where item_id = item and (hidden, search_name) <> (is_archived, words);
   update items
   set fold_ids = array(select fold_id from item_visibility where item_id = item and not hidden)
   where id = item;
@@ -103,5 +111,6 @@ begin
 end $$;
 create trigger copy_audience after insert or delete on item_visibility
 for each row execute function copy_audience('item_id');
-create trigger copy_audience after update of archived on items
-for each row when (old.archived <> new.archived) execute function copy_audience('id');
+create trigger copy_audience after update of archived, search_name on items
+for each row when (old.archived <> new.archived or old.search_name <> new.search_name)
+execute function copy_audience('id');

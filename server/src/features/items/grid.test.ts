@@ -35,6 +35,17 @@ describe('search', async () => {
     for (const q of searches) expect(await namesIn(borrower, fold, { q }), q).toEqual([name]);
   });
 
+  test('it follows a change of name, even one made while the item is archived', async () => {
+    const item = await itemIn(owner, [fold], 'Spade');
+    await owner.call('updateItem', { ...on(item), body: { name: 'Shovel' } });
+    expect(await namesIn(borrower, fold, { q: 'shov' })).toEqual(['Shovel']);
+    await owner.call('archiveItem', on(item));
+    await owner.call('updateItem', { ...on(item), body: { name: 'Trowel' } });
+    await owner.call('restoreItem', on(item));
+    expect(await namesIn(borrower, fold, { q: 'shov' })).toEqual([]);
+    expect(await namesIn(borrower, fold, { q: 'trow' })).toEqual(['Trowel']);
+  });
+
   test('a blank search or filter is none, and an overlong one is refused', async () => {
     expect(await namesIn(borrower, fold, { q: '  ' })).toEqual(await namesIn(borrower, fold));
     const blanks = { q: '', available: '', cursor: '', limit: '' };

@@ -26,7 +26,6 @@ const gridPage = statement((db, { foldId, patterns, available, ...span }: Filter
     .selectFrom('itemCards as card')
     .select(cardColumns)
     .where(sql<boolean>`id = item_id`)
-    .where(nameMatches(patterns))
     .$if(available === true, (query) => query.where('availability', '=', 'available'))
     .limit(sql.lit(1));
   const listed = db
@@ -39,6 +38,7 @@ const gridPage = statement((db, { foldId, patterns, available, ...span }: Filter
     ])
     .where('foldId', '=', foldId)
     .where(sql<boolean>`not hidden`)
+    .where(nameMatches(patterns))
     .$call(newestFirst(span, 'listedAt', 'itemId'));
 
   const { limit } = span;

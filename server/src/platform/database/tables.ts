@@ -151,6 +151,7 @@ export interface Tables {
     foldId: string;
     ownerId: Generated<string>;
     hidden: Generated<boolean>;
+    searchName: Generated<string>;
     listedAt: GeneratedTimestamp;
   };
   itemCards: ItemCard & {
