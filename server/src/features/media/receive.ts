@@ -1,3 +1,5 @@
+import type { Socket } from 'node:net';
+
 import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
@@ -7,6 +9,9 @@ import { refusals } from './refusals';
 
 /** Room for the form's boundaries and headers around the file. */
 const ENVELOPE_BYTES = 64 * 1024;
+
+/** An upload that brings less than this in one period has stalled. */
+export const LEAST_PACE = { bytes: 16 * 1024, periodMs: 30_000 };
 
 export const acceptUploads = (scope: FastifyInstance) =>
   scope.register(multipart, {
@@ -24,8 +29,16 @@ export function expectedBytes(request: FastifyRequest): number {
   return stated;
 }
 
-/** The bytes of the request's `file` field. Its name and declared type are never looked at. */
-export async function receiveFile(request: FastifyRequest): Promise<Buffer> {
+/** A stalled upload would otherwise hold its room for as long as a whole request may take. */
+function dropIfStalled(socket: Socket) {
+  let before = socket.bytesRead;
+  return setInterval(() => {
+    if (socket.bytesRead - before < LEAST_PACE.bytes) socket.destroy();
+    before = socket.bytesRead;
+  }, LEAST_PACE.periodMs);
+}
+
+async function readFileField(request: FastifyRequest): Promise<Buffer> {
   // The parser would wait for ever on a request that has already closed.
   if (request.raw.destroyed) throw refusals.interrupted();
   const interrupted = () => Promise.reject(refusals.interrupted());
@@ -34,4 +47,10 @@ export async function receiveFile(request: FastifyRequest): Promise<Buffer> {
   const content = await part.toBuffer().catch(interrupted);
   if (part.file.truncated) throw refusals.tooManyBytes();
   return content;
+}
+
+/** The bytes of the request's `file` field. Its name and declared type are never looked at. */
+export function receiveFile(request: FastifyRequest): Promise<Buffer> {
+  const watch = dropIfStalled(request.socket);
+  return readFileField(request).finally(() => clearInterval(watch));
 }

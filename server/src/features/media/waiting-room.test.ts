@@ -3,7 +3,7 @@ import { request as httpRequest } from 'node:http';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import sharp from 'sharp';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { limits } from '@folds/contract';
 
@@ -11,9 +11,11 @@ import { photos, picture, sendFile } from '../../../test/photos';
 import { crowd } from '../../../test/scenes';
 import { startWorld } from '../../../test/world';
 
+import { LEAST_PACE } from './receive';
 import { createWaitingRoom, ROOM_BYTES, SHARE_BYTES } from './waiting-room';
 
 const world = await startWorld();
+const origin = await world.server.app.listen({ host: '127.0.0.1', port: 0 });
 const [ada, ben] = await crowd(world, 2);
 const photo = await photos.jpeg();
 
@@ -54,27 +56,55 @@ test('uploads that wait to be decoded use up their sender’s share, and hold up
   expect(await sendLargest(ada)).toBe(201);
 });
 
-test('an upload that is cut off gives its room back', async () => {
-  const { app } = world.server;
-  const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+/** Starts the largest upload over a real connection, and gives both of its ends. */
+async function beginUpload() {
   const { authorization } = (await ada.inject({ url: '/me' })).raw.req.headers;
   const headers = {
     authorization,
     'content-type': 'multipart/form-data; boundary=edge',
     'content-length': limits.photoBytes,
   };
+  const upload = httpRequest(`${origin}/media`, { method: 'POST', headers });
+  upload.on('error', () => {});
+  upload.write('--edge\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\nab');
+  const [arrived] = await once(world.server.app.server, 'request');
+  return { upload, arrived };
+}
+
+test('an upload that is cut off gives its room back', async () => {
   // Some end before the server starts to read them, and some after.
   for (const waitsForServer of [false, false, true, true]) {
-    const upload = httpRequest(`${origin}/media`, { method: 'POST', headers });
-    upload.on('error', () => {});
-    upload.write('--edge\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\nab');
-    const [arrived] = await once(app.server, 'request');
+    const { arrived } = await beginUpload();
     expect(arrived.socket.remoteAddress).toBe('127.0.0.1');
     if (waitsForServer) await vi.waitUntil(() => arrived.readableDidRead, 60_000);
     arrived.socket.destroy();
     await new Promise((resolve) => arrived.once('close', resolve));
     await ada.call('getMe');
   }
+  await expect.poll(() => sendLargest(ada), { timeout: 20_000 }).toBe(201);
+});
+
+test('an upload that only trickles loses its room, and a slow one keeps it', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const [slow, trickling] = [await beginUpload(), await beginUpload()];
+  async function send({ upload, arrived }, bytes) {
+    while (!arrived.readableDidRead) await pause(5);
+    const total = arrived.socket.bytesRead + bytes;
+    upload.write(Buffer.alloc(bytes));
+    while (arrived.socket.bytesRead < total) await pause(5);
+  }
+  const dropped = () => [slow, trickling].map(({ arrived }) => arrived.socket.destroyed);
+
+  await send(slow, LEAST_PACE.bytes);
+  await send(trickling, 1);
+  expect(await sendLargest(ada)).toBe(429);
+  vi.advanceTimersByTime(LEAST_PACE.periodMs);
+  expect(dropped()).toEqual([false, true]);
+  vi.advanceTimersByTime(LEAST_PACE.periodMs);
+  expect(dropped()).toEqual([true, true]);
+
+  vi.useRealTimers();
   await expect.poll(() => sendLargest(ada), { timeout: 20_000 }).toBe(201);
 });
 
