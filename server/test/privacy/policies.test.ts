@@ -18,19 +18,22 @@ import { oneOfEverything } from './scene';
 const world = await startWorld();
 const { people, fold, item, tent, loan, incident, trip } = await oneOfEverything(world);
 
-const NOT_ALLOWED = '42501';
+const NOT_ALLOWED = ['42501'];
+/** An insert may also be stopped by a trigger, a foreign key or a check. */
+const NOT_ADDED = [...NOT_ALLOWED, 'FOLDS', '23503', '23514'];
 
-/** How many rows a statement reaches for one person. It is always rolled back. */
-const reach = (userId: string, statement: string) =>
+/** How many rows a statement reaches for one person. `first` sets its scene, and both are rolled back. */
+const reach = (userId: string, statement: string, { first = '', refusals = NOT_ALLOWED }) =>
   world.db.connection().execute(async (db) => {
     await sql`begin`.execute(db);
     try {
+      if (first) await sql.raw(first).execute(db);
       await sql`select set_config('folds.user_id', ${userId}, true), set_config('role', 'folds_member', true)`.execute(
         db
       );
       return (await sql.raw(statement).execute(db)).rows.length;
     } catch (error) {
-      if (codeOf(error) === NOT_ALLOWED) return 0;
+      if (refusals.includes(codeOf(error)!)) return 0;
       throw error;
     } finally {
       await sql`rollback`.execute(db);
@@ -38,10 +41,10 @@ const reach = (userId: string, statement: string) =>
   });
 
 /** One digit each for the owner, member, admin, removed member, stranger and nobody. */
-async function reachOfAll(statement: string) {
+async function reachOfAll(statement: string, options = {}) {
   let digits = '';
   for (const id of [...Object.values(people).map(({ id }) => id), ''])
-    digits += await reach(id, statement);
+    digits += await reach(id, statement, options);
   return digits;
 }
 
@@ -74,8 +77,14 @@ const expected = {
   pass_claims: ['110000', '100000', '010000'],
 };
 
-const { rows: tables } = await sql<{ name: string; secured: boolean; writable: string | null }>`
+const { rows: tables } = await sql<{
+  name: string;
+  secured: boolean;
+  addable: boolean;
+  writable: string | null;
+}>`
   select relname as name, relrowsecurity as secured,
+    has_any_column_privilege('folds_member', oid, 'insert') as addable,
     (select min(attname::text) from pg_attribute where attrelid = pg_class.oid and attnum > 0
       and has_column_privilege('folds_member', attrelid, attnum, 'update')) as writable
   from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace`.execute(world.db);
@@ -85,31 +94,77 @@ test('every table has row security', () => {
   expect(tables.filter(({ secured }) => !secured)).toEqual([]);
 });
 
+/** It reads no column, or the policy for reading would hide one that lets too many write. */
+async function blindUpdate(table: string, column: string) {
+  const { rows } = await sql
+    .raw<{ value: string }>(`select quote_nullable(${column}) as value from ${table} limit 1`)
+    .execute(world.db);
+  return `update ${table} set ${column} = ${rows[0].value} returning 1`;
+}
+
 test.each(tables)(
   'each person reaches only their own share of $name',
   async ({ name, writable }) => {
     expect([
       await reachOfAll(`select 1 from ${name}`),
-      writable
-        ? await reachOfAll(`update ${name} set ${writable} = ${writable} returning 1`)
-        : none,
+      writable ? await reachOfAll(await blindUpdate(name, writable)) : none,
       await reachOfAll(`delete from ${name} returning 1`),
     ]).toEqual(expected[name] ?? [none, none, none]);
   }
 );
 
-test.each([
-  ['memberships (fold_id, user_id)', `'${fold.id}', me()`, none],
-  ['notifications (user_id, kind)', `me(), 'fold_admin'`, none],
+const anyone = '111110';
+const { sessionId } = await world.db
+  .selectFrom('deviceTokens')
+  .select('sessionId')
+  .executeTakeFirstOrThrow();
+const inFold = ({ id }) => `'${id}', '${fold.id}'`;
+const request = [
+  'loans (item_id, fold_id, from_date, until_date)',
+  `${inFold(item)}, now(), now()`,
+];
+const sharing = ['item_visibility (item_id, fold_id)', inFold(item)];
+const evidence = (path) => ['incident_photos', `'${incident.id}', 2, '${path}'`];
+
+/** The table, a row, who may add it, and what is done first. */
+const inserts = [
+  ['idempotency_keys (key, fingerprint)', `'a', 'b'`, anyone],
+  ['diagnostics (kind, platform, app_version)', `'crash', 'ios', '1'`, '111111'],
+  ['media (path, bytes)', `'/media/a', 1`, anyone],
+  ['notification_prefs (requests, returns, incidents)', 'true, true, true', anyone],
+  ['device_tokens (session_id, token, platform)', `'${sessionId}', 'b', 'ios'`, '010000'],
+  ['folds (id, name, kind)', `gen_random_uuid(), 'Club', 'other'`, anyone],
   ['invites (code, fold_id, expires_at)', `'AB23CD45', '${fold.id}', now()`, '001000'],
+  ['items (name, search_name, photo_path)', `'Saw', 'saw', '${item.photoPath}'`, '100000'],
+  [...sharing, '100000', 'delete from item_visibility'],
+  [...sharing, none, `delete from memberships where user_id = '${people.owner.id}'`],
+  [...request, '011000'],
+  [...request, none, 'update item_visibility set hidden = true'],
   ['loan_events (loan_id, kind)', `'${loan.id}', 'asked_back'`, '110000'],
+  [
+    'incidents (loan_id, type, description, proposal)',
+    `'${loan.id}', 'lost', 'Gone', 'other'`,
+    '110000',
+  ],
+  [...evidence(incident.photoPaths[0]), '010000'],
+  [...evidence(item.photoPath), none],
   ['incident_comments (incident_id, body)', `'${incident.id}', 'Hello'`, '110000'],
+  ['trips (name, start_date, end_date)', `'Hills', now(), now()`, anyone],
   ['trip_items (trip_id, loan_id)', `'${trip.id}', '${loan.id}'`, '010000'],
-  ['pass_claims (item_id, fold_id)', `'${tent.id}', '${fold.id}'`, '011000'],
-])('only the right people add to %s', async (target, values, allowed) => {
+  ['pass_offers (item_id, fold_id)', inFold(tent), '100000'],
+  ['pass_claims (item_id, fold_id)', inFold(tent), '011000'],
+];
+
+test('no other table can be added to', () => {
+  const addable = tables.filter((table) => table.addable).map(({ name }) => name);
+  expect(new Set(addable)).toEqual(new Set(inserts.map(([target]) => target.split(' ')[0])));
+});
+
+test.each(inserts)('only the right people add to %s', async (target, values, allowed, first) => {
   // A row that is already there has still passed the policy.
   const insert = `insert into ${target} values (${values}) on conflict do nothing`;
-  expect(await reachOfAll(`with added as (${insert}) select 1`)).toBe(allowed);
+  const options = { first, refusals: NOT_ADDED };
+  expect(await reachOfAll(`with added as (${insert}) select 1`, options)).toBe(allowed);
 });
 
 test.each([
