@@ -29,7 +29,7 @@ export const itemCard = z.object({
   photoPath,
   status: z
     .enum(['available', 'on_loan', 'passing_along', 'archived'])
-    .describe('`passing_along` shows only in the Fold where the item is offered.'),
+    .describe('`passing_along` shows only to members of the Fold where it is offered.'),
   availability: z
     .enum(['available', 'reserved', 'on_loan', 'passing_along', 'unavailable', 'archived'])
     .describe('The status as the caller should read it.'),
@@ -89,7 +89,13 @@ export const itemsApi = {
     path: '/folds/:id/items',
     summary: "A Fold's items, newest first. The search ignores case and accents",
     params: byId,
-    query: pageQuery.extend({ q: search, available: z.stringbool().optional() }),
+    query: pageQuery.extend({
+      q: search,
+      available: z
+        .stringbool()
+        .optional()
+        .describe('`true` keeps to what is free now, and `false` leaves nothing out.'),
+    }),
     response: page(itemCard),
   }),
   shareItems: endpoint({

@@ -19,6 +19,7 @@ export const limits = {
   inviteCodeLength: 8,
   foldsPerAccount: 50,
   itemsPerAccount: 5000,
+  tripsPerAccount: 1000,
   /** One more pushes out the device that has been idle longest. */
   devicesPerAccount: 20,
 

@@ -2,8 +2,7 @@ import { limits } from '@folds/contract';
 import type { Api, InputOf } from '@folds/contract';
 
 import type { Caller } from '../../platform/database/gateway';
-import { lockQuotas } from '../../platform/database/quotas';
-import { ApiError } from '../../platform/errors';
+import { lockQuotas, requireFewerThan } from '../../platform/database/quotas';
 import { holdMyFolds } from '../folds/folds';
 
 import { requireMyFolds, setAudience } from './audience';
@@ -13,20 +12,12 @@ import { searchable } from './search';
 
 type ItemFields = InputOf<Api['createItem']>['body'];
 
-/** The count holds only after `lockQuotas`. */
-export async function requireRoomForAnItem({ db, userId }: Caller) {
-  const lastAllowed = await db
-    .selectFrom('items')
-    .select('id')
-    .where('ownerId', '=', userId)
-    .offset(limits.itemsPerAccount - 1)
-    .limit(1)
-    .executeTakeFirst();
-  if (lastAllowed) {
-    const message = `You can keep at most ${limits.itemsPerAccount} items. Delete one first.`;
-    throw new ApiError('limit_reached', message);
-  }
-}
+export const requireRoomForAnItem = ({ db, userId }: Caller) =>
+  requireFewerThan(
+    limits.itemsPerAccount,
+    'items',
+    db.selectFrom('items').select('id').where('ownerId', '=', userId)
+  );
 
 export async function createItem(
   caller: Caller,

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
+import { limits } from '@folds/contract';
+
 import { asMember } from '../../../test/as-member';
 import { dayIn, itemIn, loanAt, on, street } from '../../../test/scenes';
 import { startWorld } from '../../../test/world';
@@ -47,6 +49,22 @@ test('trips are listed latest first, a page at a time', async () => {
   const second = await person.call('listTrips', { query: { cursor: first.next! } });
   expect([...first.data, ...second.data].map(({ name }) => name)).toEqual(['03', '02', '01']);
   expect(second.next).toBeNull();
+});
+
+test('an account holds only so many trips, even if they come at once', async () => {
+  const person = await world.person();
+  const trip = await plan(person);
+  await sql`
+    insert into trips (user_id, name, start_date, end_date)
+    select user_id, name, start_date, end_date from trips, generate_series(3, ${limits.tripsPerAccount})
+    where id = ${trip.id}`.execute(world.db);
+
+  const answers = await Promise.all(
+    [1, 2, 3].map(() => person.attempt('createTrip', { body: camping }))
+  );
+  expect(answers.flatMap(({ body }) => body.code ?? [])).toEqual(Array(2).fill('limit_reached'));
+  await person.call('deleteTrip', on(trip));
+  await plan(person);
 });
 
 test('the checklist keeps its order and what is packed, and its loans outlive it', async () => {

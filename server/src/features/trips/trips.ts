@@ -1,7 +1,8 @@
-import { tripInput } from '@folds/contract';
+import { limits, tripInput } from '@folds/contract';
 import type { Api, InputOf } from '@folds/contract';
 
 import type { Caller } from '../../platform/database/gateway';
+import { lockQuotas, requireFewerThan } from '../../platform/database/quotas';
 import { found, invalidField } from '../../platform/errors';
 
 import { getTrip, lockTrip } from './detail';
@@ -9,6 +10,12 @@ import { getTrip, lockTrip } from './detail';
 type TripFields = InputOf<Api['createTrip']>['body'];
 
 export async function createTrip(caller: Caller, fields: TripFields) {
+  await lockQuotas(caller);
+  await requireFewerThan(
+    limits.tripsPerAccount,
+    'trips',
+    caller.db.selectFrom('trips').select('id')
+  );
   const { id } = await caller.db
     .insertInto('trips')
     .values(fields)
