@@ -40,7 +40,7 @@ export async function updateItem(
   id: string,
   { foldIds, ...details }: Partial<ItemFields>
 ) {
-  if (foldIds) await requireMyFolds(caller, foldIds);
+  await (foldIds ? requireMyFolds(caller, foldIds) : holdMyFolds(caller));
   await lockItemFor(caller, id, 'edit');
   // A change of audience alone leaves `updatedAt` as it is, or members could tell that one was made.
   if (Object.keys(details).length > 0) {

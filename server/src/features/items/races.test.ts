@@ -1,5 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
 import { admit, dayIn, foldOf, itemIn, on } from '../../../test/scenes';
@@ -97,5 +98,25 @@ describe.runIf(process.env.TEST_DATABASE_URL)('at the same moment', async () => 
       expect((await borrower.call('listFoldItems', on(fold))).data).toEqual([]);
       await admit(admin, fold, owner);
     }
+  });
+
+  // A removal locks an item's listings and then the item, so the other order could deadlock with it.
+  test.each([
+    ['renaming', (item) => owner.call('updateItem', { ...on(item), body: { name: 'Saw' } })],
+    ['archiving', (item) => owner.call('archiveItem', on(item))],
+    ['deleting', (item) => owner.call('deleteItem', on(item))],
+  ])('%s waits for a removal before it locks the item', async (_, change) => {
+    const item = await itemIn(owner, [fold]);
+    const waiters = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    let changing;
+    await world.db.transaction().execute(async (db) => {
+      await sql`select from memberships where user_id = ${owner.id} for update`.execute(db);
+      changing = change(item);
+      await expect
+        .poll(async () => (await waiters.execute(world.db)).rows, { timeout: 10_000 })
+        .toHaveLength(1);
+      await sql`select from items where id = ${item.id} for update nowait`.execute(db);
+    });
+    await changing;
   });
 });
