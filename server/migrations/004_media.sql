@@ -1,7 +1,7 @@
 -- A photo is visible to whoever can see a record that uses it. Each table that holds photos adds
 -- its own policy here, a foreign key, and the `track_photo` trigger.
 create table media (
-  path text collate "C" primary key,
+  path text collate "C" primary key check (path ~ '^/media/[0-9a-f-]{36}$'),
   uploader_id uuid not null default me() references users,
   bytes int not null,
   attached boolean not null default false,

@@ -130,7 +130,7 @@ const evidence = (path) => ['incident_photos', `'${incident.id}', 2, '${path}'`]
 const inserts = [
   ['idempotency_keys (key, fingerprint)', `'a', 'b'`, anyone],
   ['diagnostics (kind, platform, app_version)', `'crash', 'ios', '1'`, '111111'],
-  ['media (path, bytes)', `'/media/a', 1`, anyone],
+  ['media (path, bytes)', `'/media/' || gen_random_uuid(), 1`, anyone],
   ['notification_prefs (requests, returns, incidents)', 'true, true, true', anyone],
   ['device_tokens (session_id, token, platform)', `'${sessionId}', 'b', 'ios'`, '010000'],
   ['folds (id, name, kind)', `gen_random_uuid(), 'Club', 'other'`, anyone],

@@ -25,6 +25,7 @@ describe('search', async () => {
     सीढ़ी: ['सीढी'],
     'Kid’s go–kart': ["kid's", 'go-kart', 'kart kid'],
     '100% wool': ['%'],
+    '12" saw & <b>case</b>': ['12"', '<b>'],
     'a_b\\c': ['_', '\\'],
     '🏕️ kit': ['🏕'],
   };

@@ -10,7 +10,7 @@ import type { Param } from '../../platform/database/statement';
 import { JsonText } from '../../platform/http/json-text';
 import { getFold } from '../folds/folds';
 
-import { cardColumns, cardRecord } from './card';
+import { cardColumns, cardJson } from './card';
 import { nameMatches, patternsOf } from './search';
 
 interface Filters {
@@ -43,9 +43,9 @@ const gridPage = statement((db, { foldId, patterns, available, ...span }: Filter
 
   const { limit } = span;
   return db
-    .selectFrom([listed.as('card'), sql`lateral (select ${cardRecord})`.as('shown')])
+    .selectFrom(listed.as('card'))
     .select([
-      sql<string | null>`json_agg(shown) filter (where place <= ${limit})::text`.as('cards'),
+      sql<string | null>`string_agg(${cardJson}, ',') filter (where place <= ${limit})`.as('cards'),
       sql<string>`min(listed_at) filter (where place = ${limit})`.as('lastTime'),
       sql<string>`min(card.id::text) filter (where place = ${limit})`.as('lastId'),
       sql<boolean>`count(*) > ${limit}`.as('more'),
@@ -63,5 +63,5 @@ export async function listFoldItems(
   // Only an empty page could be a Fold that is hidden or missing.
   if (!page?.cards) await getFold(caller, foldId);
   const next = page?.more ? writeCursor([page.lastTime, page.lastId]) : null;
-  return new JsonText(`{"data":${page?.cards ?? '[]'},"next":${JSON.stringify(next)}}`);
+  return new JsonText(`{"data":[${page?.cards ?? ''}],"next":${JSON.stringify(next)}}`);
 }
