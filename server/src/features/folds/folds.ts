@@ -15,34 +15,37 @@ import { ApiError, forbidden, found } from '../../platform/errors';
 
 type FoldFields = Pick<Fold, 'name' | 'kind'>;
 
-/** The caller's Folds, in the order that they joined them. */
+const foldJson = sql<Fold>`json_build_object(
+  'id', id, 'name', name, 'kind', kind, 'adminId', admin_id, 'createdAt', created_at,
+  'role', case when admin_id = mine.user_id then 'admin' else 'member' end,
+  'memberCount', (select count(*) from memberships where fold_id = folds.id),
+  'itemCount', (select count(*) from item_visibility where fold_id = folds.id and not hidden))`;
+
 const selectMyFolds = (db: Db) =>
   db
     .selectFrom('memberships as mine')
     .innerJoin('folds', 'folds.id', 'mine.foldId')
-    .select(['id', 'name', 'kind', 'adminId', 'createdAt'])
-    .select([
-      sql<Fold['role']>`case when admin_id = mine.user_id then 'admin' else 'member' end`.as(
-        'role'
-      ),
-      sql<number>`(select count(*) from memberships where fold_id = folds.id)`.as('memberCount'),
-      sql<number>`(select count(*) from item_visibility where fold_id = folds.id and not hidden)`.as(
-        'itemCount'
-      ),
-    ])
-    .where('mine.userId', '=', me)
-    .orderBy('mine.seq');
+    .select(foldJson.as('fold'))
+    .where('mine.userId', '=', me);
 
-const myFolds = statement(selectMyFolds);
-export const listFolds = (caller: Caller): Promise<Fold[]> => myFolds(caller, {});
+/** The caller's Folds, in the order that they joined them. */
+export const myFolds = (db: Db) =>
+  sql<Fold[]>`to_json(array${selectMyFolds(db).orderBy('mine.seq')})`;
+
+const allFolds = statement((db) => db.selectNoFrom(myFolds(db).as('folds')));
+
+export async function listFolds(caller: Caller): Promise<Fold[]> {
+  const [row] = await allFolds(caller, {});
+  return found(row).folds;
+}
 
 const foldById = statement((db, { id }: { id: Param<string> }) =>
   selectMyFolds(db).where('id', '=', id)
 );
 
 export async function getFold(caller: Caller, id: string): Promise<Fold> {
-  const [fold] = await foldById(caller, { id });
-  return found(fold);
+  const [row] = await foldById(caller, { id });
+  return found(row).fold;
 }
 
 export async function requireAdmin({ db, userId }: Caller, id: string) {

@@ -7,7 +7,7 @@ import type { Caller } from '../../platform/database/gateway';
 import { statement } from '../../platform/database/statement';
 import { found } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
-import { listFolds } from '../folds/folds';
+import { myFolds } from '../folds/folds';
 import { myRole } from '../loans/detail';
 import { unreadCount } from '../notifications/inbox';
 
@@ -24,13 +24,13 @@ const counts = sql<Home['counts']>`(
     'unread', ${unreadCount})
   from loans where is_open)`;
 
-const standing = statement((db) =>
-  db.selectNoFrom([actionNeeded.as('actionNeeded'), counts.as('counts')])
+const wholeHome = statement((db) =>
+  db.selectNoFrom([myFolds(db).as('folds'), actionNeeded.as('actionNeeded'), counts.as('counts')])
 );
 
 async function getHome(caller: Caller): Promise<Home> {
-  const [folds, [rest]] = await Promise.all([listFolds(caller), standing(caller, {})]);
-  return { folds, ...found(rest) };
+  const [row] = await wholeHome(caller, {});
+  return found(row);
 }
 
 export const home: Feature = {
