@@ -1,19 +1,26 @@
 import pg from 'pg';
 
+import { MINUTE } from '../clock';
 import type { Config } from '../config';
 
-const { builtins, getTypeParser } = pg.types;
-const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
+const { builtins } = pg.types;
 
 const types = new pg.TypeOverrides();
 // A calendar date stays text, since a Date would drag it through a time zone.
 types.setTypeParser(builtins.DATE, String);
-types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+types.setTypeParser(builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
 types.setTypeParser(builtins.INT8, Number);
+
+/** A connection holds its prepared plans, so one is kept through a lull. */
+export const IDLE_CONNECTION_MS = 4 * MINUTE;
 
 async function source({ databaseUrl, dataDir }: Config) {
   if (databaseUrl) {
-    const poolConfig = { connectionString: databaseUrl, connectionTimeoutMillis: 10_000 };
+    const poolConfig = {
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: 10_000,
+      idleTimeoutMillis: IDLE_CONNECTION_MS,
+    };
     return { poolConfig, close: async () => {} };
   }
   // Loaded only when used, as it costs hundreds of megabytes.
