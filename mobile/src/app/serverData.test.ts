@@ -70,6 +70,25 @@ test('an item that is no longer shared is forgotten when its Fold is refreshed',
   await waitFor(async () => expect(await stored()).not.toContain('Drill'));
 });
 
+test('the last rows stay up during a search, but never stand in for another list', async () => {
+  const { ben, fold, ask } = await street();
+  await ask(ben);
+  const rowsOnTurning = async (endpoint, from, to) => {
+    const options = { wrapper, initialProps: from };
+    const { result, rerender } = renderHook((request) => usePages(endpoint, request), options);
+    await waitFor(() => expect(result.current.data).toHaveLength(1));
+    rerender(to);
+    const rows = result.current.data;
+    await settled();
+    return rows;
+  };
+  const tab = (tab) => ({ query: { tab } });
+  const grid = (query) => ({ ...on(fold), query });
+
+  expect(await rowsOnTurning(api.listLoans, tab('borrowing'), tab('history'))).toBeUndefined();
+  expect(await rowsOnTurning(api.listFoldItems, grid({}), grid({ q: 'saw' }))).toHaveLength(1);
+});
+
 test('a change that answers 409 says why, and refetches the screen', async () => {
   const { ada, ben, ask } = await street();
   const loan = await ask(ben);

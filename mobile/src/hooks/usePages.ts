@@ -6,10 +6,10 @@ import useLatestCallback from 'use-latest-callback';
 import { call } from '@/services/api';
 import {
   holdsPages,
+  isSameList,
   keyOf,
   pagesKeyOf,
   queryClient,
-  requestIn,
   type AnyRequest,
 } from '@/services/cache';
 import type { ApiError } from '@/services/errors';
@@ -50,7 +50,7 @@ export function usePages<E extends Endpoint>(
   request: RequestOf<E>,
   options?: { enabled?: boolean }
 ): PagedQuery<RowOf<E>> {
-  const { params, query } = request as AnyRequest;
+  const { query } = request as AnyRequest;
   const search = query?.q || undefined;
   const tidied = { ...request, query: { ...query, q: search } };
   const queryKey = pagesKeyOf(endpoint, tidied);
@@ -82,9 +82,7 @@ export function usePages<E extends Endpoint>(
     getNextPageParam: ({ next }, { length }) => (next ? { index: length, cursor: next } : null),
     select: rowsOf<RowOf<E>>,
     placeholderData: (list, last) =>
-      last && requestIn(last.queryKey).params?.id === params?.id && list?.pages[0]?.data.length
-        ? list
-        : undefined,
+      last && isSameList(last.queryKey, queryKey) && list?.pages[0]?.data.length ? list : undefined,
     gcTime: search ? searchLifeMs : Infinity,
     subscribed: focused,
     ...options,

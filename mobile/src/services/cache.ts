@@ -1,5 +1,5 @@
 import type { Endpoint, RequestOf } from '@folds/contract';
-import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { hashKey, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import type { ApiError } from './errors';
 import type { Pages } from './paging';
@@ -29,6 +29,14 @@ export const pagesKeyOf = <E extends Endpoint>(endpoint: E, request: RequestOf<E
 
 export const requestIn = (key: QueryKey) => key[1] as AnyRequest;
 export const holdsPages = (key: QueryKey): boolean => key[2] === 'pages';
+
+function listIn(key: QueryKey): string {
+  const { params, query } = requestIn(key);
+  return hashKey([key[0], params, { ...query, q: undefined, available: undefined }]);
+}
+
+/** A search or a filter narrows a list, but another tab, shelf or Fold is another list. */
+export const isSameList = (a: QueryKey, b: QueryKey): boolean => listIn(a) === listIn(b);
 
 export const queryClient = new QueryClient({
   defaultOptions: {

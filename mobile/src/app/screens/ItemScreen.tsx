@@ -32,6 +32,7 @@ export function ItemScreen({ route, navigation }: ScreenProps<'Item'>) {
   const mayBeMine = mine || (!card && !query.error);
   const loans = useItemLoans(id, mayBeMine);
   const myFolds = useMyFolds(mayBeMine).data;
+  const refresh = () => Promise.all([query.refetch(), mine && loans.refetch()]);
 
   const canBorrow = item && (item.actions.includes('ask') || item.openLoans.length > 0);
   const footer = mine ? (
@@ -48,7 +49,7 @@ export function ItemScreen({ route, navigation }: ScreenProps<'Item'>) {
   );
 
   return (
-    <Screen title={mine ? 'Your item' : 'Item'} onRefresh={query.refetch} footer={footer}>
+    <Screen title={mine ? 'Your item' : 'Item'} onRefresh={refresh} footer={footer}>
       {card && <ItemHero item={card} holder={item && !mine ? whoHasIt(item, myId) : undefined} />}
       <QueryView query={query}>
         {(loaded) => (
