@@ -38,6 +38,46 @@ test('an alert rings once, lights the bell and opens its loan', async ({
   await expect(title(ada.page)).toHaveText('Maple Street');
 });
 
+test('an alert’s toast goes once its loan is opened, and a tap on one loses nothing typed', async ({
+  newPerson,
+  newAccount,
+}) => {
+  const [ada, ben, cleo, dan] = await Promise.all([
+    newPerson('Ada'),
+    ...['Ben', 'Cleo', 'Dan'].map((name) => newAccount(name)),
+  ]);
+  const { fold, ask } = await drillAmong(ada, ben, cleo);
+  const nextPoll = await openListening(ada);
+  const { page } = ada;
+
+  await ask(ben);
+  await nextPoll();
+  await expect(toast(page)).toContainText('Ben asked');
+  await button(page, /Ben asks to borrow it/).click();
+  await expect(toast(page)).toBeEmpty({ timeout: 3000 });
+
+  await button(page, 'Add a note').click();
+  await page.getByRole('textbox').fill('Side gate');
+  await ask(cleo);
+  await nextPoll();
+  await toast(page).getByRole('button').click();
+  await expectStanding(page, 'Cleo would like to borrow Drill.');
+
+  const reason = page.getByRole('dialog').getByRole('textbox');
+  await button(page, 'Decline').click();
+  await reason.fill('Sorry, not this week');
+  await dan.call('joinFold', { body: { code: fold.code } });
+  await nextPoll();
+  await toast(page).getByRole('button').click();
+  await button(page, 'Keep editing').click();
+  await expect(reason).toHaveValue('Sorry, not this week');
+
+  await page.goBack();
+  await button(page, 'Discard').click();
+  await expectStanding(page, 'Ben would like to borrow Drill.');
+  await expect(page.getByRole('textbox')).toHaveValue('Side gate');
+});
+
 test('a silenced alert still reaches the bell', async ({ newPerson, newAccount }) => {
   const [ada, ben] = await Promise.all([newPerson('Ada'), newAccount('Ben')]);
   const { ask } = await drillAmong(ada, ben);

@@ -4,6 +4,7 @@ import { useTimeZoneSync } from '@/features/account/hooks/useTimeZoneSync';
 import { useMe } from '@/hooks/useMe';
 import { navigationRef } from '@/services/routes';
 import { useSession } from '@/stores/session';
+import { hideToastIfSeen } from '@/stores/toasts';
 
 import { dropDestination, useDestination } from './destination';
 import { homePath, linking, stateAt } from './linking';
@@ -51,7 +52,8 @@ export function Navigation() {
       key={me.id}
       {...shared}
       initialState={destination}
-      onReady={dropDestination}>
+      onReady={dropDestination}
+      onStateChange={hideToastIfSeen}>
       <SignedInStack />
     </NavigationContainer>
   );

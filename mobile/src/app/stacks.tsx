@@ -35,7 +35,7 @@ const privacy = (
   <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: 'Privacy policy' }} />
 );
 
-/** A link or an alert can point the front screen at another record, which must start afresh. */
+/** A link can point the front screen at another record, which must start afresh. */
 function onePerRecord({ route, children }: PropsWithChildren<{ route: { params?: object } }>) {
   const { id, code } = (route.params ?? {}) as { id?: string; code?: string };
   return <Fragment key={id ?? code}>{children}</Fragment>;

@@ -5,6 +5,7 @@ import { confirmDiscard } from '@/stores/dialogs';
 
 import { Layer } from './Layer';
 import { SheetPanel, slide } from './SheetPanel';
+import { useInputGuard } from './useInputGuard';
 
 interface SheetProps extends PropsWithChildren {
   open: boolean;
@@ -20,6 +21,7 @@ export function Sheet({ open, onClose, title, dirty = false, children }: SheetPr
   const [wasOpen, setWasOpen] = useState(open);
   const [openings, setOpenings] = useState(0);
   const [leaving, setLeaving] = useState(false);
+  useInputGuard(open && dirty);
 
   if (open !== wasOpen) {
     setWasOpen(open);

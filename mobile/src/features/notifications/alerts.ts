@@ -2,13 +2,12 @@ import type { Alert } from '@folds/contract';
 import { AppState } from 'react-native';
 
 import { queryClient } from '@/services/cache';
-import { navigationRef } from '@/services/routes';
 import { onSignOut } from '@/services/session';
 import { currentSession } from '@/stores/session';
 import { showToast } from '@/stores/toasts';
 
+import { isInFront, openAlert, openSubject } from './opening';
 import { pushChannel } from './pushChannel';
-import { openAlert } from './reading';
 import { subjectOf } from './subject';
 import { tray } from './tray';
 
@@ -21,7 +20,8 @@ function ringInApp(alerts: Alert[]) {
   showToast({
     tone: 'brand',
     message: others ? `${latest.message} And ${others} more in your inbox.` : latest.message,
-    onPress: () => (others ? navigationRef.navigate('Inbox') : openAlert(latest.id, subject)),
+    onPress: () => (others ? openSubject(null) : openAlert(latest.id, subject)),
+    isSeen: () => isInFront(null) || (!others && isInFront(subject)),
   });
 }
 

@@ -6,7 +6,7 @@ import { IconSquare } from '@/components/IconSquare';
 import { Row } from '@/components/Row';
 import { formatAgo } from '@/services/dates';
 
-import { openAlert } from '../reading';
+import { openAlert } from '../opening';
 import { subjectOf } from '../subject';
 
 function Sender({ alert: { kind, actor } }: { alert: Notification }) {

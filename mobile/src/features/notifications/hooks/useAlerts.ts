@@ -4,7 +4,7 @@ import { currentSession } from '@/stores/session';
 
 import { listenForAlerts } from '../alerts';
 import { scheduleBackgroundCheck } from '../backgroundCheck';
-import { openAlert } from '../reading';
+import { openAlert } from '../opening';
 import { tray } from '../tray';
 
 /** Starts alerts for the signed-in person. Call it where their screens are ready to be opened. */
@@ -13,7 +13,7 @@ export function useAlerts(): void {
     void listenForAlerts();
     void scheduleBackgroundCheck();
     return tray.onTap(({ sessionId, alertId, subject }) => {
-      if (sessionId === currentSession()?.id) openAlert(alertId, subject);
+      if (sessionId === currentSession()?.id) void openAlert(alertId, subject);
     });
   }, []);
 }
