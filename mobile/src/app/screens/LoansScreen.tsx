@@ -12,7 +12,7 @@ export function LoansScreen({ navigation, route }: TabProps<'Loans'>) {
       scroll={false}
       actions={
         <IconButton
-          icon="map-outline"
+          icon="briefcase-outline"
           label="Trips"
           color="onPrimary"
           onPress={() => navigation.navigate('Trips')}

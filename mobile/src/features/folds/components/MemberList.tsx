@@ -67,6 +67,7 @@ export function MemberList({ fold, members }: { fold: Fold; members: Member[] })
             icon="key-outline"
             title="Hand over the admin role"
             changes
+            mark={null}
             onPress={pick(handOver)}
           />
           <SettingRow
@@ -74,6 +75,7 @@ export function MemberList({ fold, members }: { fold: Fold; members: Member[] })
             title="Remove from Fold"
             destructive
             changes
+            mark={null}
             onPress={pick(remove)}
           />
         </RowGroup>

@@ -38,8 +38,11 @@ export const ItemTile = memo(function ItemTile({ item, mine, onPick }: ItemTileP
       </View>
       <View>
         <Photo path={item.photoPath} size="thumb" className="aspect-square w-full" />
-        <View className="absolute bottom-2 left-2 right-2">
-          <AvailabilityPill item={item} />
+        <View className="absolute bottom-2 left-2 right-2 flex-row">
+          {/* The rim sets the pill off from a photo of its own colour. */}
+          <View className="shrink rounded-[14px] bg-card p-0.5">
+            <AvailabilityPill item={item} />
+          </View>
         </View>
         {mine && (
           <View className="absolute right-2 top-2 rounded-xl bg-scrim/60 px-2.5 py-1">

@@ -45,7 +45,7 @@ export function MyItemRow({ item, onMenu }: { item: Item; onMenu: () => void }) 
           </View>
         </View>
       </Tappable>
-      <IconButton icon="ellipsis-vertical" label={`Options for ${item.name}`} onPress={onMenu} />
+      <IconButton icon="ellipsis-horizontal" label={`Options for ${item.name}`} onPress={onMenu} />
     </Card>
   );
 }

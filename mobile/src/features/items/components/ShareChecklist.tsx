@@ -55,7 +55,7 @@ export function ShareChecklist({ foldId, onDone, onAdd }: ShareChecklistProps) {
     );
 
   return (
-    <Screen title="Share your things" scroll={false} footer={fold.data && footer}>
+    <Screen title="Share my items" scroll={false} footer={fold.data && footer}>
       <QueryView query={fold} gone="This Fold was deleted, or you are no longer in it.">
         {({ name, memberCount }) => (
           <PagedList

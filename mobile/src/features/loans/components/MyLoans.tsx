@@ -23,7 +23,7 @@ function TripsLink() {
   return (
     <Card padded={false}>
       <SettingRow
-        icon="map-outline"
+        icon="briefcase-outline"
         title="Pack for a trip"
         onPress={() => navigation.navigate('Trips')}
       />
