@@ -62,7 +62,10 @@ export type LoanRow = InferResult<ReturnType<typeof selectLoans>>[number];
 
 export function toLoanSummary(row: LoanRow, now: Date): LoanSummary {
   const { lapsed, itemTaken, partnerGone, askedBackAt, createdAt, ...shown } = row;
-  return { ...shown, actions: actionsOn(row, now), acceptBlocked: obstacleTo('accept', row, now) };
+  return Object.assign(shown, {
+    actions: actionsOn(row, now),
+    acceptBlocked: obstacleTo('accept', row, now),
+  });
 }
 
 const events = sql<Loan['events']>`(
@@ -83,8 +86,9 @@ const wholeLoan = statement((db, { id }: { id: Param<string> }) =>
 
 export async function getLoan(caller: Caller, id: string): Promise<Loan> {
   const [row] = await wholeLoan(caller, { id });
-  const { events, canAskAgain, ...summary } = found(row);
-  return { ...toLoanSummary(summary, caller.now), events, canAskAgain };
+  const loan = found(row);
+  const { events, canAskAgain } = loan;
+  return Object.assign(toLoanSummary(loan, caller.now), { events, canAskAgain });
 }
 
 const loanById = statement((db, { id }: { id: Param<string> }) =>

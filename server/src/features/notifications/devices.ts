@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import { limits } from '@folds/contract';
-import type { Alert, Api, InputOf } from '@folds/contract';
+import type { Alert, Api, InputOf, NotificationPrefs } from '@folds/contract';
 
 import { DAY, later } from '../../platform/clock';
 import type { Caller } from '../../platform/database/gateway';
@@ -13,7 +13,6 @@ import { EVERY_HOUR } from '../../platform/scheduler';
 import type { Job } from '../../platform/scheduler';
 
 import { selectNotifications, toNotification } from './inbox';
-import { getPrefs } from './prefs';
 import { wording } from './wording';
 
 export async function registerDevice(
@@ -65,21 +64,25 @@ async function queuedFor(caller: Caller, id: string): Promise<string[]> {
 const overtaken = sql<boolean>`(incident_id is null and exists (select from loan_events step
   where step.loan_id = notifications.loan_id and step.actor_id = (select me()) and step.at > notifications.at))`;
 
-/** Nearly every poll finds nothing, and then costs two index probes. */
-export async function pollAlerts(caller: Caller, deviceId: string): Promise<{ alerts: Alert[] }> {
-  const queued = await queuedFor(caller, deviceId);
-  if (queued.length === 0) return { alerts: [] };
+/** Null for someone who has never changed a toggle, and so has them all on. */
+const toggles = sql<NotificationPrefs | null>`(select to_json(saved) from notification_prefs saved)`;
 
-  const prefs = await getPrefs(caller);
-  const rows = await selectNotifications(caller.db)
-    .select(overtaken.as('overtaken'))
-    .where(sql<boolean>`id = any (${queued})`)
+const queuedAlerts = statement((db, { ids }: { ids: Param<string[]> }) =>
+  selectNotifications(db)
+    .select([overtaken.as('overtaken'), toggles.as('toggles')])
+    .where(sql<boolean>`id = any (${ids})`)
     .orderBy('seq')
     .limit(limits.maxPageSize)
-    .execute();
-  const alerts = rows.map(({ overtaken, ...row }) => {
+);
+
+/** Nearly every poll finds nothing, and then costs two index probes. */
+export async function pollAlerts(caller: Caller, deviceId: string): Promise<{ alerts: Alert[] }> {
+  const ids = await queuedFor(caller, deviceId);
+  const rows = ids.length > 0 ? await queuedAlerts(caller, { ids }) : [];
+  const alerts = rows.map((row) => {
     const [toggle] = wording[row.kind];
-    return { ...toNotification(row), silent: row.readAt !== null || overtaken || !prefs[toggle] };
+    const silent = row.readAt !== null || row.overtaken || row.toggles?.[toggle] === false;
+    return Object.assign(toNotification(row), { silent });
   });
   return { alerts };
 }

@@ -26,11 +26,13 @@ export const selectNotifications = (db: Db) =>
 
 type Row = InferResult<ReturnType<typeof selectNotifications>>[number];
 
-export function toNotification({ seq, subject, ...row }: Row): Notification {
-  const [, sentence] = wording[row.kind];
+export function toNotification(row: Row): Notification {
+  const { id, kind, loanId, incidentId, foldId, itemId, at, readAt, actor } = row;
+  const [, sentence] = wording[kind];
   // A name is erased when the person who typed it deletes their account.
-  const what = subject ?? (row.kind.startsWith('fold_') ? 'a Fold' : 'Removed item');
-  return { ...row, message: sentence(row.actor?.displayName ?? 'Someone', what) };
+  const what = row.subject ?? (kind.startsWith('fold_') ? 'a Fold' : 'Removed item');
+  const message = sentence(actor?.displayName ?? 'Someone', what);
+  return { id, kind, loanId, incidentId, foldId, itemId, at, readAt, actor, message };
 }
 
 const sortKey = z.int();
