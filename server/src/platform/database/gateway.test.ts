@@ -56,6 +56,18 @@ describe.each(['read', 'change'] as const)('a %s', (access) => {
     });
   });
 
+  test('is answered beside others that are refused, in a statement that is new to all', async () => {
+    const text = sql`select me() as id, ${sql.lit(access)}`;
+    const gone = { ...ada, id: randomUUID() };
+    const sessions = [...Array(12).fill(gone), ada, ben, gone, ada, gone, ben];
+    const seen = sessions.map((session) =>
+      run(session, async ({ db }) => (await text.execute(db)).rows[0].id).catch(({ hint }) => hint)
+    );
+    expect(await Promise.all(seen)).toEqual(
+      sessions.map((session) => (session === gone ? 'signed_out' : session.userId))
+    );
+  });
+
   test.each(['signingKeys', 'credentials', 'signInCodes', 'passwordResets', 'sessions'] as const)(
     'cannot read the secrets in %s',
     async (table) => {
@@ -78,6 +90,18 @@ test('a change that fails leaves nothing behind, and its handle is then dead', a
     db.selectFrom('users').select('displayName').execute()
   );
   expect(names).toEqual([{ displayName: null }]);
+});
+
+test('a change gets its turn among people who read without a pause', async () => {
+  let reading = true;
+  const readers = Array.from({ length: 20 }, async () => {
+    while (reading) await gateway.read(ben, identity);
+  });
+  await gateway.read(ada, identity);
+  const changed = await gateway.change(ada, identity);
+  reading = false;
+  await Promise.all(readers);
+  expect(changed.id).toBe(ada.userId);
 });
 
 test('every table has row security', async () => {

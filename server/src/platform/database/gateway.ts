@@ -5,9 +5,11 @@ import type { Clock } from '../clock';
 import { codeOf } from '../errors';
 
 import { prepared, queryAs } from './caller-query';
-import type { Identity } from './caller-query';
+import type { Identity, Prepared } from './caller-query';
 import { kyselyOver } from './kysely';
 import type { Db } from './kysely';
+import { shareConnections } from './lanes';
+import { withClient } from './pool';
 
 /** Whose access token a request carries. */
 export interface Session {
@@ -31,7 +33,7 @@ const MAX_TRIES = 3;
 function callerOver(
   session: Session,
   now: Date,
-  run: (query: pg.QueryConfig) => Promise<pg.QueryResult>
+  run: (query: Prepared) => Promise<pg.QueryResult>
 ): Caller {
   const client = {
     query: (text: string, values: unknown[]) => run(prepared(text, values)),
@@ -43,30 +45,25 @@ function callerOver(
 
 /** The one way from a request to the database. Everything runs under the row policies. */
 export function createGateway(pool: pg.Pool, clock: Clock) {
-  async function withClient<Result>(use: (client: pg.PoolClient) => Promise<Result>) {
-    const client = await pool.connect();
-    try {
-      return await use(client);
-    } finally {
-      client.release();
-    }
-  }
+  const withSharedClient = shareConnections(pool);
 
   /** Each statement is a transaction of its own, in a single round trip. */
   function read<Result>(session: Session, work: Work<Result>): Promise<Result> {
     const now = clock.now();
     const identity: Identity = [session.id, now.toISOString(), 'false'];
     return work(
-      callerOver(session, now, (query) => withClient((client) => queryAs(client, identity, query)))
+      callerOver(session, now, (query) =>
+        withSharedClient((client) => queryAs(client, identity, query))
+      )
     );
   }
 
   function transact<Result>(session: Session, work: Work<Result>): Promise<Result> {
-    return withClient(async (client) => {
+    return withClient(pool, async (client) => {
       const now = clock.now();
       let open = true;
       // Once the transaction is over the connection is privileged again, so a late query must fail.
-      const run = (query: pg.QueryConfig) =>
+      const run = (query: Prepared) =>
         open ? client.query(query) : Promise.reject(new Error('The transaction has ended.'));
       try {
         await queryAs(client, [session.id, now.toISOString(), 'true'], prepared('begin'));

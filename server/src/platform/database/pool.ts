@@ -31,7 +31,7 @@ async function source({ databaseUrl, dataDir }: Config) {
 /** The same kind of pool for both databases, so that nothing above it can tell them apart. */
 export async function openPool(config: Config) {
   const { poolConfig, close } = await source(config);
-  const pool = new pg.Pool({ ...poolConfig, types });
+  const pool = new pg.Pool({ ...poolConfig, types, pipeline: true });
   // A lost connection also fails the query that was using it, which is where it gets reported.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
@@ -42,4 +42,16 @@ export async function openPool(config: Config) {
       await close();
     },
   };
+}
+
+export async function withClient<Result>(
+  pool: pg.Pool,
+  use: (client: pg.PoolClient) => Promise<Result>
+) {
+  const client = await pool.connect();
+  try {
+    return await use(client);
+  } finally {
+    client.release();
+  }
 }
