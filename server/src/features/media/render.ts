@@ -31,7 +31,8 @@ const open = (file: Buffer) =>
 const fullSize = (file: Buffer) =>
   open(file)
     .resize(limits.photoEdge, limits.photoEdge, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: 82, progressive: true })
+    // Optimised or progressive coding saves 5%, but holds the whole picture in memory to do it.
+    .jpeg({ quality: 82, optimiseCoding: false })
     .toBuffer();
 
 async function thumbnail(file: Buffer, { autoOrient: { width, height } }: Metadata) {
@@ -43,7 +44,8 @@ async function thumbnail(file: Buffer, { autoOrient: { width, height } }: Metada
     .raw()
     .toBuffer({ resolveWithObject: true });
   const raw = { width: info.width, height: info.height, channels: info.channels };
-  const encode = (quality: number) => sharp(data, { raw }).webp({ quality }).toBuffer();
+  // This effort takes half the time of the default, for a file that is 5% larger.
+  const encode = (quality: number) => sharp(data, { raw }).webp({ quality, effort: 2 }).toBuffer();
 
   const usual = await encode(THUMB_QUALITY.usual);
   // Fine detail is what makes a file large, and it also hides the lower quality.
