@@ -58,6 +58,7 @@ create function account_lock_key(user_id uuid) returns bigint language sql immut
 return hashtextextended(user_id::text, 0);
 
 -- The gateway's first statement: the rest of the transaction runs as this session's user.
+-- Unless it is `changing`, it can neither write nor lock a row.
 create function act_as(session uuid, at timestamptz, changing boolean) returns void
 language plpgsql as $$
 begin
@@ -67,7 +68,8 @@ begin
   perform
     set_config('folds.user_id', user_id::text, true),
     set_config('folds.now', at::text, true),
-    set_config('role', 'folds_member', true)
+    set_config('role', 'folds_member', true),
+    set_config('transaction_read_only', (not changing)::text, true)
   from sessions where id = session;
   if not found then
     perform refuse('signed_out', 'Please sign in again.');

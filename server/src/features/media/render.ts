@@ -1,6 +1,6 @@
 import fastq from 'fastq';
 import sharp from 'sharp';
-import type { Metadata } from 'sharp';
+import type { Metadata, WebpOptions } from 'sharp';
 
 import { limits } from '@folds/contract';
 import type { PhotoSize } from '@folds/contract';
@@ -12,11 +12,15 @@ import { refusals } from './refusals';
 export type Renditions = Record<PhotoSize, Buffer>;
 
 /** The shorter edge, which has to fill a square of a two-column grid on a dense screen. */
-const THUMB_EDGE = 400;
+export const THUMB_EDGE = 400;
 /** A thumbnail keeps its photo's shape up to this. A panorama is cropped to it. */
 const THUMB_MAX_RATIO = 2;
 const THUMB_BYTES = 25_000;
-const THUMB_QUALITY = { usual: 72, busy: 45 };
+/** This effort takes half the time of the default, for a file that is 5% larger. */
+export const THUMB_WEBP = { quality: 72, effort: 2 };
+const BUSY_THUMB_WEBP = { ...THUMB_WEBP, quality: 45 };
+/** Optimised or progressive coding saves 5%, but holds the whole picture in memory to do it. */
+export const FULL_JPEG = { quality: 82, optimiseCoding: false };
 
 // No result is asked for twice, so the cache would only hold memory.
 sharp.cache(false);
@@ -31,8 +35,7 @@ const open = (file: Buffer) =>
 const fullSize = (file: Buffer) =>
   open(file)
     .resize(limits.photoEdge, limits.photoEdge, { fit: 'inside', withoutEnlargement: true })
-    // Optimised or progressive coding saves 5%, but holds the whole picture in memory to do it.
-    .jpeg({ quality: 82, optimiseCoding: false })
+    .jpeg(FULL_JPEG)
     .toBuffer();
 
 async function thumbnail(file: Buffer, { autoOrient: { width, height } }: Metadata) {
@@ -44,12 +47,11 @@ async function thumbnail(file: Buffer, { autoOrient: { width, height } }: Metada
     .raw()
     .toBuffer({ resolveWithObject: true });
   const raw = { width: info.width, height: info.height, channels: info.channels };
-  // This effort takes half the time of the default, for a file that is 5% larger.
-  const encode = (quality: number) => sharp(data, { raw }).webp({ quality, effort: 2 }).toBuffer();
+  const encode = (options: WebpOptions) => sharp(data, { raw }).webp(options).toBuffer();
 
-  const usual = await encode(THUMB_QUALITY.usual);
+  const usual = await encode(THUMB_WEBP);
   // Fine detail is what makes a file large, and it also hides the lower quality.
-  return usual.length <= THUMB_BYTES ? usual : encode(THUMB_QUALITY.busy);
+  return usual.length <= THUMB_BYTES ? usual : encode(BUSY_THUMB_WEBP);
 }
 
 /**

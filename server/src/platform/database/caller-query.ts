@@ -1,4 +1,5 @@
 import pg from 'pg';
+import utils from 'pg/lib/utils.js';
 
 /** The arguments of `act_as` in the database. */
 export type Identity = [sessionId: string, now: string, changing: 'true' | 'false'];
@@ -73,7 +74,8 @@ const statementNames = new Map<string, string>();
 export function prepared(text: string, values: readonly unknown[] = []): Prepared {
   const name = statementNames.get(text) ?? `folds_${statementNames.size}`;
   statementNames.set(text, name);
-  return { name, text, values: [...values] };
+  // Left to `pg`, a value that cannot be sent would spoil the statement for the whole connection.
+  return { name, text, values: values.map((value) => utils.prepareValue(value)) };
 }
 
 const readiness = new WeakMap<pg.PoolClient, Promise<unknown>>();

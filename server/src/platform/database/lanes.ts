@@ -4,10 +4,13 @@ import { withClient } from './pool';
 
 /** As many as one server process can keep busy. The rest of the pool is left for changes. */
 const LANES = 3;
+/** A lane that has answered nothing for this long is given no more, and another takes its place. */
+export const PATIENCE_MS = 25;
 
 interface Lane {
   client: Promise<pg.PoolClient>;
   reads: number;
+  movedAt: number;
 }
 
 /**
@@ -19,8 +22,10 @@ export function shareConnections(pool: pg.Pool) {
   const lanes = new Set<Lane>();
 
   function quietestLane(): Lane {
+    const now = performance.now();
+    for (const lane of lanes) if (now - lane.movedAt > PATIENCE_MS) lanes.delete(lane);
     if (lanes.size === LANES) return [...lanes].reduce((a, b) => (b.reads < a.reads ? b : a));
-    const lane = { client: pool.connect(), reads: 0 };
+    const lane = { client: pool.connect(), reads: 0, movedAt: now };
     lanes.add(lane);
     return lane;
   }
@@ -36,6 +41,7 @@ export function shareConnections(pool: pg.Pool) {
       client = await lane.client;
       return await use(client);
     } finally {
+      lane.movedAt = performance.now();
       if (--lane.reads === 0) {
         lanes.delete(lane);
         client?.release();
