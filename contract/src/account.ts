@@ -21,8 +21,8 @@ export const profileInput = z.object({
   displayName: name(limits.displayName, 'Enter your name.'),
   avatarPath: photoPath.nullable(),
   timeZone: z.string().regex(
-    // PostgreSQL would read any other name with a digit as an offset of the sender's own making.
-    /^([A-Za-z]{3,9}|[A-Za-z]{2,12}(\/[A-Za-z_-]{1,30}){1,2}|Etc\/GMT[+-](\d|1[0-4]))$/,
+    // PostgreSQL would read any other Area/Place with a digit as an offset of the sender's own making.
+    /^([A-Za-z][A-Za-z\d-]{1,8}|[A-Za-z]{2,12}(\/[A-Za-z_-]{1,30}){1,2}|Etc\/GMT[+-](\d|1[0-4]))$/,
     'Use an IANA zone such as Europe/Lisbon.'
   ),
 });

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
 import { startWorld } from '../../../test/world';
@@ -72,11 +73,25 @@ describe('a time zone', () => {
     expect(await ada.call('updateMe', { body: { timeZone } })).toMatchObject({ timeZone });
   });
 
-  test.each(['', 'Mars/Olympus', 'Mars/Base5', 'Europe', '+05:00', 'UTC+3', '../etc/passwd'])(
-    'may not be "%s"',
-    async (timeZone) => {
-      const { status, body } = await ada.attempt('updateMe', { body: { timeZone } });
-      expect([status, Object.keys(body.fields ?? {})]).toEqual([400, ['timeZone']]);
-    }
-  );
+  test.each(['CET', 'EST5EDT', 'GB'])('named %s keeps its summer time', async (timeZone) => {
+    const { timeZone: stored } = await ada.call('updateMe', { body: { timeZone } });
+    const { rows } = await sql`
+      select distinct (noon at time zone ${stored})::time
+      from unnest('{2027-01-01 12:00Z, 2027-07-01 12:00Z}'::timestamptz[]) noon`.execute(world.db);
+    expect(rows).toHaveLength(2);
+  });
+
+  test.each([
+    '',
+    'UTC-3',
+    'Mars/Olympus',
+    'Mars/Base5',
+    'Europe',
+    '+05:00',
+    'UTC+3',
+    '../etc/passwd',
+  ])('may not be "%s"', async (timeZone) => {
+    const { status, body } = await ada.attempt('updateMe', { body: { timeZone } });
+    expect([status, Object.keys(body.fields ?? {})]).toEqual([400, ['timeZone']]);
+  });
 });

@@ -15,6 +15,18 @@ export const getMe = ({ db, userId }: Caller): Promise<Me> =>
 
 const INVALID_PARAMETER = '22023';
 
+const unknownZone = () => invalidField('timeZone', 'The server does not know this time zone.');
+
+/** PostgreSQL reads a one-word name such as CET as a fixed offset, which has no summer time. */
+function spellOutZone(timeZone: string): string {
+  if (timeZone.includes('/')) return timeZone;
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    throw unknownZone();
+  }
+}
+
 /** The database does the date sums, so it is the judge of which zones exist. */
 async function checkTimeZone({ db }: Caller, timeZone: string) {
   try {
@@ -23,14 +35,19 @@ async function checkTimeZone({ db }: Caller, timeZone: string) {
     );
   } catch (error) {
     if (codeOf(error) !== INVALID_PARAMETER) throw error;
-    throw invalidField('timeZone', 'The server does not know this time zone.');
+    throw unknownZone();
   }
 }
 
 export async function updateMe(caller: Caller, changes: InputOf<Api['updateMe']>['body']) {
-  if (changes.timeZone) await checkTimeZone(caller, changes.timeZone);
+  const timeZone = changes.timeZone && spellOutZone(changes.timeZone);
+  if (timeZone) await checkTimeZone(caller, timeZone);
   if (Object.keys(changes).length > 0) {
-    await caller.db.updateTable('users').set(changes).where('id', '=', caller.userId).execute();
+    await caller.db
+      .updateTable('users')
+      .set({ ...changes, timeZone })
+      .where('id', '=', caller.userId)
+      .execute();
   }
   return getMe(caller);
 }
