@@ -3,8 +3,9 @@ import { codeOf, HostError, reasonOf } from '../platform/errors';
 
 const NOT_WRITABLE = /^(EACCES|EPERM|EROFS|ENOTDIR|EEXIST|ENOENT)$/;
 const OUT_OF_SPACE = /^(ENOSPC|EDQUOT)$/;
-/** The network's refusals, then PostgreSQL's: connection, password, database, rights and load. */
-const DATABASE_REFUSED = /^(E[A-Z_]+|\w*(CERT|SIGNATURE)\w*|08...|28...|3D000|42501|53300|57P03)$/;
+/** The network's refusals, then PostgreSQL's: connection, password, database and load. */
+const DATABASE_REFUSED = /^(E[A-Z_]+|\w*(CERT|SIGNATURE)\w*|08...|28...|3D000|53300|57P03)$/;
+const TOO_FEW_RIGHTS = '42501';
 
 /** Why the data could not be opened, as a HostError if the host can put it right. */
 export function explainOpening(error: unknown, { dataDir, databaseUrl }: Config): unknown {
@@ -22,6 +23,12 @@ export function explainOpening(error: unknown, { dataDir, databaseUrl }: Config)
   if (databaseUrl && code === 'ERR_INVALID_URL') {
     return new HostError(
       'DATABASE_URL is not a valid address. In a password, write # as %23, / as %2F and ? as %3F.'
+    );
+  }
+  if (databaseUrl && code === TOO_FEW_RIGHTS) {
+    return new HostError(
+      'The account in DATABASE_URL must own its database and be in the role folds_member, ' +
+        `as docs/hosting.md shows (${error.message}).`
     );
   }
   // The driver gives no code to a time-out, a dropped connection or a failed TLS or password step.

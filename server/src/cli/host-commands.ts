@@ -1,4 +1,4 @@
-import type { Entries } from '../backup/archive';
+import type { Entries, Entry } from '../backup/archive';
 import { backUp } from '../backup/backup';
 import { createResetLink, findUser, listUsers } from '../features/auth';
 import { listReports } from '../features/diagnostics/reports';
@@ -14,10 +14,14 @@ type HostContext = Pick<JobContext, 'system' | 'files' | 'clock' | 'config'>;
 type Command = (context: HostContext, ...args: string[]) => Entries;
 
 /** Every command answers with entries, so that all of them cross the socket in the same way. */
+const text = (name: 'output' | 'note', lines: string[]): Entry => ({
+  name,
+  content: Buffer.from(lines.map(printable).join('\n')),
+});
+
 const printing = (linesOf: (context: HostContext, ...args: string[]) => Promise<string[]>) =>
   async function* (context: HostContext, ...args: string[]): Entries {
-    const lines = await linesOf(context, ...args);
-    yield { name: 'output', content: Buffer.from(lines.map(printable).join('\n')) };
+    yield text('output', await linesOf(context, ...args));
   };
 
 const section = (title: string, rows: string[][]) =>
@@ -56,9 +60,11 @@ async function showPerson(db: Db, username: string) {
 const hostCommands = {
   backup: backUp,
 
-  'reset-password': printing(async (context, username) => [
-    await createResetLink(context, username),
-  ]),
+  async *'reset-password'(context, username) {
+    yield text('output', [await createResetLink(context, username)]);
+    if (context.config.publicUrl) return;
+    yield text('note', ['It opens only on the server’s machine, as FOLDS_PUBLIC_URL is not set.']);
+  },
 
   'close-loan': printing(async ({ system }, id) => {
     const { itemName, state } = await system.transaction((db) => closeLoanAsHost(db, id));
@@ -76,7 +82,7 @@ const hostCommands = {
 
   diagnostics: printing(async ({ system }) => {
     const reports = await listReports(system.db);
-    if (reports.length === 0) return ['No crash or timing has been reported.'];
+    if (reports.length === 0) return ['No crash or speed report has come in.'];
     const rows = reports.map((report) => [
       ...[report.at, report.kind, report.platform, report.appVersion, report.screen ?? ''],
       report.errorType ?? report.endpoint ?? report.timed ?? '',

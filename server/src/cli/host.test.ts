@@ -36,6 +36,7 @@ test('commands work while the server runs and after it is killed, and a backup r
   );
   const link = new URL(reset.output);
   expect(link.port).toBe(new URL(origin).port);
+  expect(reset.message).toContain('FOLDS_PUBLIC_URL is not set');
   expect((await overHttp(origin)(link.pathname + link.search, {})).status).toBe(200);
 
   const file = path.join(folder, 'backup.tar.gz');

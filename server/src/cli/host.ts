@@ -49,8 +49,11 @@ async function* run(config: Config, words: Words): Entries {
   }
 }
 
+/** A note goes to stderr, so that a script reads only the answer. */
 export async function print(config: Config, words: Words) {
-  for await (const { content } of run(config, words)) console.log(content.toString());
+  for await (const { name, content } of run(config, words)) {
+    console[name === 'note' ? 'error' : 'log'](content.toString());
+  }
 }
 
 const emptyTally = () => ({ accounts: 0, photos: 0, missing: 0 });

@@ -83,6 +83,12 @@ test('a database password with a # in it is explained', async () => {
   expect(explainOpening(error, config).message).toContain('write # as %23');
 });
 
+test('a database account with too few rights is told which it needs', () => {
+  const config = readConfig({ DATABASE_URL: 'postgres://folds@127.0.0.1/folds' });
+  const error = Object.assign(new Error('permission denied to create role'), { code: '42501' });
+  expect(explainOpening(error, config).message).toMatch(/folds_member.+permission denied/);
+});
+
 test('listening to the network with no public address is called a dead end', () => {
   const log = vi.spyOn(console, 'log').mockImplementation(() => {});
   onTestFinished(() => log.mockRestore());
