@@ -10,7 +10,7 @@ import { install } from './lib/install.js';
 import { fail, quietExpo, root, say, stopWithParent } from './lib/run.js';
 
 const host = process.env.HOST || '127.0.0.1';
-const port = Number(process.env.PORT || 8787);
+const port = process.env.PORT || '8787';
 const metro = Number(process.env.RCT_METRO_PORT || 8081);
 
 /**
@@ -36,9 +36,11 @@ function start(folder, command, args, env, stdout) {
 install();
 const { default: getPort } = await import('get-port');
 const api = await getPort();
-await once(createDevProxy({ api, metro }).listen(port, host), 'listening').catch(() =>
-  fail(`Could not listen on ${host}:${port}: set PORT to a free port.`)
-);
+try {
+  await once(createDevProxy({ api, metro }).listen(Number(port), host), 'listening');
+} catch {
+  fail(`Could not listen on ${host}:${port}: set PORT to a free port.`);
+}
 
 const origin = `http://127.0.0.1:${port}`;
 const settings = {
