@@ -15,7 +15,7 @@ function phone(platform, testMatch) {
     globalSetup: '<rootDir>/test/start-server.ts',
     globalTeardown: '<rootDir>/test/stop-server.ts',
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/phone.ts', '<rootDir>/test/hermes.ts'],
+    setupFilesAfterEnv: ['phone', 'network', 'hermes'].map((name) => `<rootDir>/test/${name}.ts`),
     transform: {
       ...preset.transform,
       '\\.[jt]sx?$': ['<rootDir>/test/transform.js', { platform }],
@@ -24,8 +24,6 @@ function phone(platform, testMatch) {
     transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/stylesheet.js',
-      // Its Node build makes real requests, where a phone would use XMLHttpRequest.
-      '^axios$': require.resolve('axios'),
       ...preset.moduleNameMapper,
     },
   };

@@ -2,7 +2,6 @@ import { api } from '@folds/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import { AxiosError } from 'axios';
 import { createElement } from 'react';
 
 import { useFoldItems } from '@/features/items/hooks/useFoldItems';
@@ -17,6 +16,7 @@ import { restoreSession } from '@/services/session';
 import { useToasts } from '@/stores/toasts';
 
 import { drillAmong, on } from '../../../e2e/support/lending';
+import { timeOutOnce } from '../../test/network';
 import { newPerson, rememberSignIn } from '../../test/people';
 
 const wrapper = (props) => createElement(QueryClientProvider, { client: queryClient, ...props });
@@ -110,10 +110,8 @@ test('a read that has no answer in 15 seconds says so, and keeps what it had', a
   await waitFor(() => expect(read.current.data).toBeDefined());
 
   const limits = [];
-  onRequest((request) => {
-    limits.push(request.timeout);
-    request.adapter = () => Promise.reject(new AxiosError('Too slow', AxiosError.ETIMEDOUT));
-  });
+  onRequest(({ timeout }) => limits.push(timeout));
+  timeOutOnce(`/items/${item.id}`);
   await act(() => read.current.refetch());
 
   expect(limits).toEqual([15_000]);

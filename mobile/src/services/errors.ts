@@ -42,10 +42,10 @@ export class ApiError extends Error {
 
 export const failure = (code: keyof typeof messages) => new ApiError(code, messages[code]);
 
-/** Android reports a time-out as any other network error, and says which only in the response. */
+/** Android reports a time-out as any other network error, and says which only in this text. */
 const timedOut = ({ code, request }: AxiosError) =>
   code === 'ETIMEDOUT' ||
-  (code === 'ERR_NETWORK' && (request as XMLHttpRequest | undefined)?.response === 'timeout');
+  (code === 'ERR_NETWORK' && (request as XMLHttpRequest | undefined)?.responseText === 'timeout');
 
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
