@@ -18,6 +18,15 @@ function phoneReports(state: object) {
 const becomes = (online: boolean) =>
   waitFor(() => expect(useConnection.getState().online).toBe(online));
 
+test('NetInfo asks no outside address, even if it is used before the server is known', async () => {
+  const fetching = jest.spyOn(globalThis, 'fetch').mockReturnValue(new Promise(() => {}));
+  phoneReports({ isConnected: true });
+  await new Promise((resolve) => setTimeout(resolve));
+  const asked = fetching.mock.calls.map(([url]) => url);
+  fetching.mockRestore();
+  expect(asked).toEqual([]);
+});
+
 test('online means that our server answers, whatever Android says of the internet', async () => {
   watchConnection();
   useServer.setState({ url: `${serverUrl}/nothing-here` });

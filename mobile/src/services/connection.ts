@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import axios from 'axios';
 import { AppState } from 'react-native';
 
@@ -7,6 +7,10 @@ import { serverUrl } from '@/stores/server';
 
 const answerWithinMs = 10_000;
 const retryMs = 3000;
+
+// Until it is told this, any use of NetInfo asks Google whether there is an internet. Its answer is
+// no use either: on Android it is the system's word on reaching Google, whatever it is told to ask.
+NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Whether a Folds server is up at `url`. A Wi-Fi portal answers 200 too, so the body counts. */
 export const serverAnswers = (url: string): Promise<boolean> =>
@@ -35,10 +39,7 @@ async function check(hasNetwork: boolean): Promise<void> {
   }
 }
 
+const onNetwork = ({ isConnected }: NetInfoState) => void check(isConnected !== false);
+
 /** Keeps `useOnline` true to our own server. Call it again when the address changes. */
-export function watchConnection(): void {
-  // NetInfo's `isInternetReachable` is no use: on Android it is the system's word on reaching
-  // Google, whatever it is told to ask. Configuring also drops the listener of any earlier call.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  NetInfo.addEventListener(({ isConnected }) => void check(isConnected !== false));
-}
+export const watchConnection = (): void => void NetInfo.addEventListener(onNetwork);
