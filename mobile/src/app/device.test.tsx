@@ -1,3 +1,6 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory } from 'expo-file-system';
 import { Image } from 'expo-image';
@@ -10,6 +13,8 @@ import { navigationRef } from '@/services/routes';
 import { signOut } from '@/services/session';
 
 import { newLogin } from '../../../e2e/support/accounts';
+import { drillAmong, on } from '../../../e2e/support/lending';
+import { makePhoto } from '../../../e2e/support/photos';
 import {
   fillInPage,
   keychain,
@@ -19,6 +24,7 @@ import {
   openLink,
   serverUrl,
 } from '../../test/app';
+import { timeOutOnce } from '../../test/network';
 
 const press = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', { name }));
 const reaches = (route: object) =>
@@ -124,6 +130,42 @@ test('a photo that outlives the app opens the form that asked for it', async () 
   await launch();
   await reaches({ name: 'EditProfile' });
   await waitFor(() => expect(screen.UNSAFE_getByType('ExpoImage').props.source).toEqual(assets[0]));
+});
+
+test('a photo goes up from its file, after a time-out too, and comes back by a signed request', async () => {
+  const folder = mkdtempSync(`${tmpdir()}/folds-camera-`);
+  writeFileSync(`${folder}/ada.jpg`, await makePhoto());
+  const assets = [{ uri: `file://${folder}/ada.jpg` }];
+  jest.mocked(ImagePicker.launchCameraAsync).mockResolvedValueOnce({ assets });
+  await openAs(await newPerson('Ada'), 'settings');
+  await openLink('folds://settings/profile');
+  press('Take photo');
+  await screen.findByRole('button', { name: 'Remove photo' });
+
+  timeOutOnce('/media');
+  press('Save');
+  await reaches({ name: 'Settings' });
+  rmSync(folder, { recursive: true });
+  const shown = () => screen.UNSAFE_queryByType('ExpoImage')?.props;
+  const { uri, headers } = await waitFor(() => shown().source);
+  expect((await fetch(uri, { headers })).status).toBe(200);
+
+  act(shown().onError);
+  expect(shown().source.uri).toBe(uri);
+  act(shown().onError);
+  expect(shown()).toBeUndefined();
+});
+
+test('the photos of a Fold that is lost leave the phone', async () => {
+  const [ada, ben] = await Promise.all([newPerson('Ada'), newPerson('Ben')]);
+  const { fold } = await drillAmong(ada, ben);
+  await openAs(ben, `folds/${fold.id}`);
+  await screen.findByText('Drill');
+  jest.mocked(Image.clearDiskCache).mockClear();
+
+  await ada.call('deleteFold', on(fold));
+  press('Back');
+  await waitFor(() => expect(Image.clearDiskCache).toHaveBeenCalled());
 });
 
 test('Android’s Back asks before it leaves a changed form, and then closes only the question', async () => {

@@ -1,10 +1,16 @@
+import { api } from '@folds/contract';
 import { getActionFromState, getPathFromState } from '@react-navigation/native';
 import { InteractionManager, Platform } from 'react-native';
 import { z } from 'zod';
 
 import { announcePasswordChange, notePasswordChange } from '@/features/account/changePassword';
 import { finishSignIn, isReturnLink } from '@/features/auth/signInFlow';
-import { findInterruptedPick, forgetPhotos } from '@/features/media/devicePhotos';
+import {
+  findInterruptedPick,
+  forgetPhotos,
+  forgetShownPhotos,
+} from '@/features/media/devicePhotos';
+import { onForgotten } from '@/services/cache';
 import { launchLink, onLink, showPath } from '@/services/links';
 import { keepReadsFresh } from '@/services/refetching';
 import { navigationRef } from '@/services/routes';
@@ -27,6 +33,9 @@ z.config({ jitless: true });
 // A list on the web draws further rows only when the browser is idle, which a busy one never is.
 // Given a deadline, it uses a timer instead.
 if (Platform.OS === 'web') InteractionManager.setDeadline(50);
+
+// The photos of a Fold that was left or lost must not outlast its lists.
+onForgotten(api.getFold, forgetShownPhotos);
 
 onSignOut(forgetPhotos);
 onSignOut(() => {

@@ -33,7 +33,9 @@ export function Photo({ path, size, className, label, fit = 'cover', thumbFirst 
       className={clsx('items-center justify-center overflow-hidden bg-neutral-tint', className)}>
       {!source && <Icon name="image-outline" size={size === 'full' ? 40 : 20} color="edge" />}
       {thumbFirst && <Photo path={path} size="thumb" fit={fit} className="absolute inset-0" />}
-      {source && <Picture source={source} onError={stored.onError} fit={fit} />}
+      {source && (
+        <Picture key={stored.failures} source={source} onError={stored.onError} fit={fit} />
+      )}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { PhotoSource } from '@/hooks/usePhotoSource';
 
-export interface PictureProps extends PhotoSource {
+export interface PictureProps extends Omit<PhotoSource, 'failures'> {
   fit: 'cover' | 'contain';
 }
 

@@ -78,3 +78,10 @@ export function forgetRecord(path: string, { params }: AnyRequest): void {
       }
   );
 }
+
+/** Hears each time that a read of `endpoint` is dropped from the cache. */
+export function onForgotten(endpoint: Endpoint, listener: () => unknown): void {
+  queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type === 'removed' && (query.queryKey as QueryKey)[0] === endpoint.path) listener();
+  });
+}

@@ -3,6 +3,7 @@ import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { navigationRef } from '@/services/routes';
 import { secret } from '@/services/secrets';
@@ -56,10 +57,15 @@ export function resumePick(): Promise<string> | undefined {
   return uri ? shrink(uri) : undefined;
 }
 
+/** Empties the image cache, from which no single photo can be removed. */
+export async function forgetShownPhotos(): Promise<void> {
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
 /** Removes every photo that the app has shown or picked. The picker's copies hold locations. */
 export async function forgetPhotos(): Promise<void> {
   interrupted = undefined;
-  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  await forgetShownPhotos();
   for (const name of ['ImagePicker', 'ImageManipulator']) {
     const copies = new Directory(Paths.cache, name);
     if (copies.exists) copies.delete();
@@ -75,7 +81,10 @@ async function shrink(uri: string): Promise<string> {
     image.release();
     image = await context.resize({ [longerSide]: limits.photoEdge }).renderAsync();
   }
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: photoQuality });
+  // Android's JPEG turns a cut-out's clear background black. The server makes a WebP's white.
+  const mayTurnBlack = Platform.OS === 'android' && /\.(png|gif|webp)$/.test(uri);
+  const format = mayTurnBlack ? SaveFormat.WEBP : SaveFormat.JPEG;
+  const saved = await image.saveAsync({ format, compress: photoQuality });
   image.release();
   context.release();
   return saved.uri;
@@ -86,4 +95,4 @@ export const hasPreview: (uri: string) => boolean = () => true;
 
 /** A picked photo as a part of a form. React Native streams the file that such an object names. */
 export const formPart = (uri: string) =>
-  ({ uri, name: 'photo.jpg', type: 'image/jpeg' }) as unknown as Blob;
+  ({ uri, name: 'photo', type: 'application/octet-stream' }) as unknown as Blob;

@@ -9,7 +9,8 @@ export async function forgetPhotos(): Promise<void> {
   picked.clear();
 }
 
-// A page keeps nothing of a pick through a reload.
+// A page keeps no photo, and nothing of a pick, through a reload.
+export const forgetShownPhotos = async () => {};
 export const findInterruptedPick = async () => null;
 export const resumePick = () => undefined;
 
