@@ -17,11 +17,28 @@ const mapEntries = <Value>(
 const variables = (palette: Palette) =>
   mapEntries(palette, (name, hex) => [`--color-${kebab(name)}`, channels(hex)]);
 
+const forPhone = (process.env.NATIVEWIND_OS ?? 'web') !== 'web';
+
+/**
+ * `basis-[7rem]` keeps room for words, so that what is beside them wraps. On a phone it would keep
+ * none: a rem ignores the text size, and a row's one child that grows and shrinks loses its basis.
+ */
+const phoneBasis = plugin(({ matchUtilities }) => {
+  matchUtilities({
+    basis: (rems) => ({
+      flexBasis: `fontScale(${parseFloat(rems) * 16})`,
+      flexShrink: '0',
+      maxWidth: '100%',
+    }),
+  });
+});
+
 export default {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
   presets: [nativewind],
   // No `dark:` variant is used, and NativeWind's default mode throws in a development web build.
   darkMode: 'class',
+  corePlugins: { flexBasis: !forPhone },
   theme: {
     colors: {
       transparent: 'transparent',
@@ -48,5 +65,6 @@ export default {
         '@media (prefers-color-scheme: dark)': { ':root': variables(palettes.dark) },
       });
     }),
+    ...(forPhone ? [phoneBasis] : []),
   ],
 } satisfies Config;

@@ -43,6 +43,8 @@ export function Layer({ label, onRequestClose, children }: LayerProps) {
                 role="dialog"
                 aria-label={label}
                 aria-hidden={covered}
+                // A view that only lays others out is left out of the native tree, gesture and all.
+                collapsable={false}
                 onAccessibilityEscape={onRequestClose}
                 className="flex-1">
                 {children}

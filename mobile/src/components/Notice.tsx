@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Tappable, type TapProps } from './Tappable';
 import { Text } from './Text';
 import { toneIcons } from './toneIcons';
+import { useReadOut } from './useReadOut';
 
 interface NoticeProps {
   message: string;
@@ -19,6 +20,7 @@ interface NoticeProps {
 }
 
 export function Notice({ message, title, tone = 'info', icon, action }: NoticeProps) {
+  useReadOut(tone === 'danger' ? message : undefined);
   return (
     <View
       {...(tone === 'danger' && { role: 'alert', 'aria-live': 'polite' })}

@@ -13,6 +13,7 @@ import { IconButton } from './IconButton';
 import { InSheet } from './InSheet';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
+import { useFocusInView } from './useFocusInView';
 
 export const slide = { duration: 220 };
 
@@ -71,7 +72,10 @@ export function SheetPanel({
           enablePanDownToClose={canSwipeAway}
           keyboardBlurBehavior="restore"
           onClose={() => open && onRequestClose()}>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+          <BottomSheetScrollView
+            {...useFocusInView()}
+            keyboardShouldPersistTaps="handled"
+            stickyHeaderIndices={[0]}>
             <View className="rounded-t-sheet bg-card px-2 pb-1 pt-2">
               <View className="h-1 w-9 self-center rounded-full bg-line" />
               <View className="flex-row items-center pl-11">

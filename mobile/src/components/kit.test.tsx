@@ -3,7 +3,7 @@ import { NavigationContainer, useNavigation, useRoute } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, PixelRatio, Platform, ScrollView, TextInput } from 'react-native';
 
 import { useConnection } from '@/stores/connection';
 import { hideToast } from '@/stores/toasts';
@@ -11,6 +11,7 @@ import { hideToast } from '@/stores/toasts';
 import { Button } from './Button';
 import { DateField } from './DateField';
 import { KitProvider } from './KitProvider';
+import { Row } from './Row';
 import { Screen } from './Screen';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
@@ -107,6 +108,42 @@ test('a sheet asks before typed text is lost', async () => {
   await press('Discard');
   expect(await screen.findByRole('heading', { name: 'Linked' })).toBeTruthy();
   expect(screen.queryAllByLabelText('Message').length).toBe(0);
+});
+
+test('the field being typed in stays above the keyboard, in a sheet and as it grows', async () => {
+  open(() => (
+    <Sheet open onClose={() => {}} title="Ask">
+      <TextField label="Message" value="" multiline />
+    </Sheet>
+  ));
+  const field = await screen.findByLabelText('Message');
+  let height = 100;
+  const focus = jest
+    .spyOn(TextInput.State, 'currentlyFocusedInput')
+    .mockReturnValue({ measureLayout: (_within, report) => report(0, 420, 300, height) });
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  fireEvent(field, 'layout', { nativeEvent: { layout: { height: 400 } } });
+  fireEvent(field, 'contentSizeChange');
+  height = 120;
+  fireEvent(field, 'contentSizeChange');
+  focus.mockRestore();
+  // Android's own scroll view does this.
+  expect(scrollTo.mock.calls.flat()).toEqual(Platform.OS === 'ios' ? [{ y: 160 }, { y: 180 }] : []);
+});
+
+test('a row keeps room for its words that grows with the text size', async () => {
+  open(() => <Row title="Drill" value="On loan" />);
+  let words = await screen.findByText('Drill');
+  while (!words.props.style?.flexGrow) words = words.parent;
+  const flexBasis = 112 * PixelRatio.getFontScale();
+  expect(words.props.style).toMatchObject({ flexBasis, flexShrink: 0 });
+});
+
+test('a field’s error is read out', async () => {
+  open(() => <TextField label="Name" value="" error="Enter a name." />);
+  await screen.findByText('Enter a name.');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter a name.');
 });
 
 test.each([0, 23])('a day picked at hour %i stays that day', async (hour) => {

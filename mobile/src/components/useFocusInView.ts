@@ -18,21 +18,32 @@ export function useFocusInView() {
   const ref = useRef<ScrollView>(null);
   const innerViewRef = useRef<View>(null as never);
   const offset = useRef(0);
+  const viewHeight = useRef(0);
+  const fieldHeight = useRef(0);
   if (Platform.OS !== 'ios') return {};
 
-  const listeners: ScrollViewProps = {
+  function revealField({ onlyIfGrown }: { onlyIfGrown: boolean }) {
+    // A field that is in another scroll view cannot be measured from here and is left alone.
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      innerViewRef.current,
+      (_left, top, _width, height) => {
+        const grown = height > fieldHeight.current;
+        fieldHeight.current = height;
+        const y = Math.min(top, top + height + margin - viewHeight.current);
+        if (y > offset.current && (grown || !onlyIfGrown)) ref.current?.scrollTo({ y });
+      },
+      () => {}
+    );
+  }
+
+  const listeners = {
     onScroll: ({ nativeEvent }) => void (offset.current = nativeEvent.contentOffset.y),
     onLayout({ nativeEvent: { layout } }) {
-      // A field that is elsewhere, as in a sheet, cannot be measured from here and is left alone.
-      TextInput.State.currentlyFocusedInput()?.measureLayout(
-        innerViewRef.current,
-        (_left, top, _width, height) => {
-          const y = Math.min(top, top + height + margin - layout.height);
-          if (y > offset.current) ref.current?.scrollTo({ y });
-        },
-        () => {}
-      );
+      viewHeight.current = layout.height;
+      revealField({ onlyIfGrown: false });
     },
-  };
+    // Someone who has scrolled away to tick a box must not be pulled back.
+    onContentSizeChange: () => revealField({ onlyIfGrown: true }),
+  } satisfies ScrollViewProps;
   return { ref, innerViewRef, ...listeners };
 }
