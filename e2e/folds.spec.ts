@@ -34,13 +34,15 @@ test('check 2: an admin makes a code, and whoever enters it appears under Member
   const message = await page.evaluate(() => navigator.clipboard.readText());
 
   const ben = await newPerson('Ben', { permissions });
-  await ben.open();
+  await ben.open('/items/new');
   await button(ben.page, 'Join a Fold').click();
   await ben.page.evaluate((text) => navigator.clipboard.writeText(text), message);
   await button(ben.page, 'Paste').click();
   await expect(ben.page.getByLabel('Invite code')).toHaveValue(message.slice(-8));
   await button(ben.page, 'Join Fold').click();
   await expect(title(ben.page)).toHaveText('TREE-FARM');
+  await button(ben.page, 'Back').click();
+  await expect(title(ben.page)).toHaveText('Hello, Ben');
 
   await button(page, 'Back').click();
   await openMembers(page);
@@ -75,7 +77,7 @@ test('Join says what is wrong with a code that is unknown, replaced or guessed',
   await expect(page.getByText('Too many tries.')).toBeVisible();
 });
 
-test('a link takes a newcomer through signing up and into the Fold', async ({
+test('a link takes a newcomer through signing up and into the Fold, and later back to the app', async ({
   newAccount,
   newVisitor,
 }) => {
@@ -86,6 +88,10 @@ test('a link takes a newcomer through signing up and into the Fold', async ({
   await expect(page.getByText('Maple Street')).toHaveCount(0);
   await button(page, 'Join Fold').click();
   await expect(title(page)).toHaveText('Maple Street');
+
+  await page.goto(`/app/join#${code}`);
+  await button(page, /^Already joined/).click();
+  await expect(button(page, /^Maple Street/)).toBeVisible();
 });
 
 test('someone who is removed while looking lands on Home, and the Fold is forgotten', async ({

@@ -19,5 +19,11 @@ export function JoinScreen({ navigation, route }: ScreenProps<'Join'>) {
     if (offerToShare) navigation.navigate('ShareItems', { foldId: id });
   }
 
-  return <JoinFold linkedCode={route.params?.code} onJoined={enter} />;
+  return (
+    <JoinFold
+      linkedCode={route.params?.code}
+      onJoined={enter}
+      onSeeFolds={myFolds?.length ? () => navigation.popTo('Tabs', { screen: 'Home' }) : undefined}
+    />
+  );
 }

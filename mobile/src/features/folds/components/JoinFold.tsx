@@ -14,9 +14,11 @@ interface JoinFoldProps {
   /** The code in the link that led here. */
   linkedCode?: string;
   onJoined: (fold: Fold) => void;
+  /** For someone who has Folds. An old invite link may be the only way that they know to the app. */
+  onSeeFolds?: () => void;
 }
 
-export function JoinFold({ linkedCode = '', onJoined }: JoinFoldProps) {
+export function JoinFold({ linkedCode = '', onJoined, onSeeFolds }: JoinFoldProps) {
   const { code, error, joining, edit, paste, join } = useJoinForm(linkedCode, onJoined);
   const fromLink = code !== '' && code === linkedCode && !error;
   return (
@@ -48,6 +50,9 @@ export function JoinFold({ linkedCode = '', onJoined }: JoinFoldProps) {
         icon="lock-closed-outline"
         message="Members will see your name and photo. Your items stay private until you share them."
       />
+      {linkedCode !== '' && onSeeFolds && (
+        <Button label="Already joined? See my Folds" variant="quiet" onPress={onSeeFolds} />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -18,7 +18,8 @@ export function NeedsFold() {
         <Button
           label="Join a Fold"
           variant="secondary"
-          onPress={() => navigation.navigate('Join')}
+          // Joining leads into the Fold, and Back from there should not find a blank form.
+          onPress={() => navigation.dispatch(StackActions.replace('Join'))}
         />
       </EmptyState>
       <FoldSheet open={creating} onClose={() => setCreating(false)} />
