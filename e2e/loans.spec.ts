@@ -44,7 +44,8 @@ test('check 6: the owner hears that it is on its way back, and confirms', async 
   await ada.open();
   await listening;
 
-  await ben.open(`/loans/${loan.id}`);
+  await ben.open('/loans');
+  await button(ben.page, /From Ada/).click();
   await button(ben.page, 'On its way back').click();
   await expectStanding(ben.page, 'Drill is on its way back to Ada.');
 
@@ -56,6 +57,8 @@ test('check 6: the owner hears that it is on its way back, and confirms', async 
 
   await expectStanding(ben.page, 'Drill is back with Ada.');
   expect((await ben.call('getLoan', on(loan))).state).toBe('returned');
+  await button(ben.page, 'Back').click();
+  await expect(ben.page.getByRole('heading', { name: 'Nothing borrowed' })).toBeVisible();
 });
 
 test('check 7: a second request waits until the drill is back', async ({
@@ -205,5 +208,5 @@ test('a step that comes too late is explained, and the loan catches up', async (
   await ben.call('cancelLoan', on(loan));
   await button(ada.page, 'Accept').click();
   await expect(toast(ada.page)).toContainText('This loan was cancelled.');
-  await expectStanding(ada.page, 'Ben cancelled this loan.');
+  await expectStanding(ada.page, 'Ben cancelled this request.');
 });

@@ -79,11 +79,21 @@ test.each([
   ],
   [
     { state: 'cancelled', events: [event('cancelled', 'ben')] },
+    'nobody, none: Ben cancelled this request.',
+    'nobody, none: You cancelled this request.',
+  ],
+  [
+    { state: 'cancelled', events: [event('accepted', 'ada'), event('cancelled', 'ben')] },
     'nobody, none: Ben cancelled this loan.',
     'nobody, none: You cancelled this loan.',
   ],
 ])('each party is told whose turn it is at %j', (changes, toOwner, toBorrower) => {
   expect([read('owner', changes), read('borrower', changes)]).toEqual([toOwner, toBorrower]);
+});
+
+test('an accepted loan says which days it is for', () => {
+  const { hint } = standingOf(loanFor('borrower', { state: 'accepted' }), '2027-04-01');
+  expect(hint).toBe('For 10–17 Apr. Confirm once you have it.');
 });
 
 test('a call for the item stands until the owner agrees to a later date', () => {

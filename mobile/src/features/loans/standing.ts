@@ -54,7 +54,8 @@ function accepted({ loan, isOwner, them, item }: View): Standing {
   if (loan[`${loan.role}Confirmed`]) {
     return { turn: 'theirs', sentence: `You confirmed the handoff, and ${them} needs to as well.` };
   }
-  const hint = `Confirm once ${isOwner ? `${them} has` : 'you have'} it.`;
+  const dates = formatDateRange(loan.fromDate, loan.untilDate);
+  const hint = `For ${dates}. Confirm once ${isOwner ? `${them} has` : 'you have'} it.`;
   const step = { turn: 'mine', hint, next: 'confirm-handoff' } as const;
   if (loan.ownerConfirmed) return { ...step, sentence: `${them} says you now have ${item}.` };
   if (loan.borrowerConfirmed) return { ...step, sentence: `${them} says they now have ${item}.` };
@@ -111,8 +112,9 @@ function ended({ loan, isOwner, them, item }: View): Standing {
   const last = loan.events.at(-1);
   const who = last?.actorId === partnerIn(loan).id ? them : 'You';
   const owner = isOwner ? 'You' : them;
+  const thing = loan.events.some(({ kind }) => kind === 'accepted') ? 'loan' : 'request';
   const byEvent: Partial<Record<LoanEventKind, string>> = {
-    cancelled: last?.actorId ? `${who} cancelled this loan.` : undefined,
+    cancelled: last?.actorId ? `${who} cancelled this ${thing}.` : undefined,
     expired: 'This request expired, because its dates have passed.',
     out_of_sight: `This request was cancelled, because ${item} is no longer shared between you.`,
     closed_by_host: 'The server’s host closed this loan.',

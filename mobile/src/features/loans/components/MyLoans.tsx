@@ -1,5 +1,6 @@
 import type { LoanTab } from '@folds/contract';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -40,9 +41,11 @@ export function MyLoans({ tab: picked, onTab }: MyLoansProps) {
   const lending = useLoans('lending');
   const borrowing = useLoans('borrowing');
   const borrows = Boolean(borrowing.data?.length);
-  // Someone who only borrows should not be met by an empty list.
-  const onlyBorrows = borrows && lending.data?.length === 0;
-  const tab = picked ?? (onlyBorrows ? 'borrowing' : 'lending');
+  // Someone who only borrows should not be met by an empty list, nor be moved when a loan ends.
+  const [opening, setOpening] = useState<LoanTab>();
+  if (!opening && lending.data?.length) setOpening('lending');
+  else if (!opening && lending.data && borrows) setOpening('borrowing');
+  const tab = picked ?? opening ?? 'lending';
 
   return (
     <PagedList
