@@ -156,7 +156,7 @@ test('each warning names a request that the app has yet to hear of', async ({
   // Without alerts, only asking the server can bring the news.
   await page.route(/\/alerts/, (route) => route.abort());
   await ada.open(`/items/${item.id}`);
-  await expect(page.getByText('Nobody has asked for it yet.')).toBeVisible();
+  await expect(page.getByText('Nobody has asked to borrow it yet.')).toBeVisible();
 
   const loan = await ask(ben);
   for (const row of [/^Archive/, 'Delete']) {

@@ -5,7 +5,7 @@ import { countOf, listed } from '@/services/words';
 /** The one sentence that says who will see an item that is in these Folds. */
 export function whoWillSee(folds: Pick<Fold, 'name' | 'memberCount'>[]): string {
   const [fold] = folds;
-  if (!fold) return 'Nobody else will see this until you tick a Fold.';
+  if (!fold) return 'Tick one or more. Nobody else will see this.';
   if (folds.length > 1) {
     return `Only the people in ${listed(folds.map(({ name }) => name))} will see this.`;
   }

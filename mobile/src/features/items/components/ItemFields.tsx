@@ -48,6 +48,13 @@ export function ItemFields({ draft, folds, item, suggestFor }: ItemFieldsProps) 
         onChange={foldIds.onChange}
         error={fieldState.error?.message}
       />
+      {item?.status === 'archived' && (
+        <Notice
+          tone="neutral"
+          icon="archive-outline"
+          message="It is archived, so it stays hidden until you restore it."
+        />
+      )}
       {ending.length > 0 && <Notice tone="warning" message={ending.join(' ')} />}
       <FormTextField
         control={control}

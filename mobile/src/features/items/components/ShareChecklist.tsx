@@ -66,8 +66,8 @@ export function ShareChecklist({ foldId, onDone, onAdd }: ShareChecklistProps) {
                   What should {name} see?
                 </Text>
                 <Text color="muted">
-                  It has {countOf(memberCount, 'member')}. Whatever you don’t tick stays hidden from
-                  them.
+                  Whatever you don’t tick stays out of this Fold, which has{' '}
+                  {countOf(memberCount, 'member')}.
                 </Text>
               </View>
             }
@@ -80,7 +80,9 @@ export function ShareChecklist({ foldId, onDone, onAdd }: ShareChecklistProps) {
                     subtitle={
                       shared
                         ? 'Already shared here'
-                        : `Now seen by ${isPrivate(item) ? 'you alone' : seenBy(item)}`
+                        : isPrivate(item)
+                          ? 'Only you see it'
+                          : `Shared with ${seenBy(item)}`
                     }
                     leading={
                       <Photo

@@ -35,7 +35,7 @@ export function ItemLoans({ query }: { query: PagedQuery<LoanSummary> }) {
       <QueryView query={query}>
         {(loans) =>
           loans.length === 0 ? (
-            <Text color="muted">Nobody has asked for it yet.</Text>
+            <Text color="muted">Nobody has asked to borrow it yet.</Text>
           ) : (
             <RowGroup>
               {loans.map((loan) => (
