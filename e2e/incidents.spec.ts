@@ -1,4 +1,4 @@
-import { button, choosePhoto, expect, makePhoto, test, title } from './support';
+import { button, choosePhoto, expect, makePhoto, tapThrough, test, title } from './support';
 import { drillAmong, on } from './support/lending';
 
 const shown = (page, words: string) =>
@@ -20,6 +20,7 @@ test('check 8: an incident that both accept shows agreed, then closed', async ({
   await ben.page.getByLabel('What happened?').fill(report.description);
   await choosePhoto(ben.page);
   await choosePhoto(ben.page, await makePhoto('chuck', 600, 800));
+  await expect(shown(ben.page, 'Check what you propose.')).toBeInViewport();
   await ben.page.getByRole('radio', { name: 'Repair' }).click();
   await button(ben.page, 'Open incident').click();
   await expect(title(ben.page)).toHaveText('Damaged: Drill');
@@ -37,7 +38,7 @@ test('check 8: an incident that both accept shows agreed, then closed', async ({
 
   await expect(shown(ben.page, 'Ada accepted')).toBeVisible();
   await expect(shown(ben.page, 'The shop on the corner mends them.')).toBeVisible();
-  await button(ben.page, 'Accept proposal').click();
+  await tapThrough(button(ben.page, 'Accept proposal'), 'Close now');
   for (const { page } of [ben, ada]) await expect(shown(page, 'Agreed')).toBeVisible();
 
   await button(ada.page, 'Close now').click();

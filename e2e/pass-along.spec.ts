@@ -1,4 +1,4 @@
-import { button, expect, openTab, test, toast } from './support';
+import { button, expect, openTab, tapThrough, test, toast } from './support';
 import { drillAmong, on } from './support/lending';
 
 const heading = (page, name: string) => page.getByRole('heading', { name });
@@ -19,7 +19,7 @@ test('check 11: a tent that is passed along changes owner', async ({ newPerson, 
 
   await cy.call('claimItem', on(item));
   await ben.open(`/items/${item.id}`);
-  await button(ben.page, 'I’d like it').click();
+  await tapThrough(button(ben.page, 'I’d like it'), 'I no longer want it');
   await expect(heading(ben.page, 'You’d like it')).toBeVisible();
   await expect(ben.page.getByText('Cy', { exact: true })).toBeHidden();
 

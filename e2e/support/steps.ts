@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { newLogin, type Login } from './accounts';
 import { makePhoto } from './photos';
@@ -15,6 +15,18 @@ export const toast = (page: Page) => page.locator('#toasts');
 
 export const openTab = (page: Page, name: 'Home' | 'Loans' | 'Items' | 'Settings') =>
   page.getByRole('tab', { name }).click();
+
+/** A double tap whose second half lands just as the button called `next` takes the first's place. */
+export async function tapThrough(first: Locator, next: string) {
+  const page = first.page();
+  const second = page.waitForFunction((label) => {
+    const found = [...document.querySelectorAll('button')].find((b) => b.textContent === label);
+    if (!found || found.ariaBusy === 'true') return false;
+    found.click();
+    return true;
+  }, next);
+  await Promise.all([second, first.click()]);
+}
 
 async function completeServerPage(page: Page, action: string, { username, password }: Login) {
   await button(page, action).click();

@@ -51,9 +51,13 @@ export function standingOf(incident: Incident): Standing {
     return { label: 'Agreed', tone: 'success', sentence };
   }
   const other = role === 'owner' ? incident.borrower : incident.owner;
+  const advice =
+    incident.proposedBy === other.id
+      ? 'Accept this, or propose something else.'
+      : 'Your own proposal needs accepting too.';
   const sentence = incident[`${role}Accepted`]
     ? `Waiting for ${other.displayName} to accept.`
-    : 'Accept this, or propose something else. It closes once you both accept.';
+    : `${advice} It closes once you both accept.`;
   return { label: 'Open', tone: 'warning', sentence };
 }
 

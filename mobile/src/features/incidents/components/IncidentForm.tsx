@@ -7,6 +7,7 @@ import { ChoiceList } from '@/components/ChoiceList';
 import { FormTextField } from '@/components/FormTextField';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { FieldsAtFault } from '@/features/items/components/FieldsAtFault';
 import { PhotoField } from '@/features/media/components/PhotoField';
 
 import { useIncidentForm } from '../hooks/useIncidentForm';
@@ -14,23 +15,26 @@ import { incidentTypes, resolutionChoices } from '../wording';
 
 const typeChoices = incidentType.options.map((value) => ({ value, ...incidentTypes[value] }));
 
+const fieldNames = {
+  type: 'whether it is lost or damaged',
+  description: 'what happened',
+  photoPaths: 'the photos',
+  proposal: 'what you propose',
+};
+
 interface IncidentFormProps {
   loanId: string;
   onOpened: (incident: Incident) => void;
 }
 
 export function IncidentForm({ loanId, onOpened }: IncidentFormProps) {
-  const { control, incomplete, progress, saving, save } = useIncidentForm(loanId, onOpened);
+  const { control, errors, progress, saving, save } = useIncidentForm(loanId, onOpened);
   const type = useController({ control, name: 'type' });
   const proposal = useController({ control, name: 'proposal' });
 
   const footer = (
     <>
-      {incomplete && (
-        <Text variant="detail" color="danger" className="text-center">
-          Something above needs another look.
-        </Text>
-      )}
+      <FieldsAtFault errors={errors} names={fieldNames} />
       <Button label="Open incident" changes loading={saving} onPress={save} />
     </>
   );

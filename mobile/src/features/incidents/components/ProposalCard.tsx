@@ -8,6 +8,7 @@ import { IconSquare } from '@/components/IconSquare';
 import { Pill } from '@/components/Pill';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useSettled } from '@/features/loans/hooks/useSettled';
 
 import { useResolving } from '../hooks/useResolving';
 import { nameOf, resolutions, standingOf } from '../wording';
@@ -20,6 +21,7 @@ const roles = ['owner', 'borrower'] as const;
 export function ProposalCard({ incident }: { incident: Incident }) {
   const { actions, proposal, proposedBy } = incident;
   const { busy, accept, close } = useResolving(incident);
+  const settled = useSettled(`${incident.state} ${proposal}`);
   const [proposing, setProposing] = useState(false);
   const { label, description, icon } = resolutions[proposal];
   const { sentence, ...status } = standingOf(incident);
@@ -57,10 +59,24 @@ export function ProposalCard({ incident }: { incident: Incident }) {
       {actions.includes('propose') && (
         <View className="gap-2">
           {actions.includes('accept') && (
-            <Button label="Accept proposal" size="large" changes loading={busy} onPress={accept} />
+            <Button
+              label="Accept proposal"
+              size="large"
+              changes
+              disabled={!settled}
+              loading={busy}
+              onPress={accept}
+            />
           )}
           {actions.includes('close') && (
-            <Button label="Close now" size="large" changes loading={busy} onPress={close} />
+            <Button
+              label="Close now"
+              size="large"
+              changes
+              disabled={!settled}
+              loading={busy}
+              onPress={close}
+            />
           )}
           <Button
             label="Propose something else"

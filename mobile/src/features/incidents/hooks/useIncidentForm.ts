@@ -30,7 +30,7 @@ export function useIncidentForm(loanId: string, onOpened: (incident: Incident) =
 
   return {
     control: form.control,
-    incomplete: Object.keys(form.formState.errors).length > 0,
+    errors: form.formState.errors,
     progress: photos.progress,
     saving: photos.isPending || open.isPending,
     save: () => save(),

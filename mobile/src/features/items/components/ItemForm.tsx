@@ -3,12 +3,11 @@ import type { Item } from '@folds/contract';
 import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
 import type { useMyFolds } from '@/features/folds/hooks/useMyFolds';
-import { listed } from '@/services/words';
 
 import { useItemForm } from '../hooks/useItemForm';
 
+import { FieldsAtFault } from './FieldsAtFault';
 import { ItemFields } from './ItemFields';
 import { NeedsFold } from './NeedsFold';
 
@@ -21,7 +20,12 @@ interface ItemFormProps {
   foldId?: string;
 }
 
-const fieldNames = { photoPath: 'photo', name: 'name', foldIds: 'Folds', careNote: 'care note' };
+const fieldNames = {
+  photoPath: 'the photo',
+  name: 'the name',
+  foldIds: 'who can see it',
+  careNote: 'the care note',
+};
 
 export function ItemForm({ title, myFolds, item, foldId }: ItemFormProps) {
   const origin = myFolds.data?.find(({ id }) => id === foldId);
@@ -29,18 +33,9 @@ export function ItemForm({ title, myFolds, item, foldId }: ItemFormProps) {
   const folds = origin ? [origin, ...others] : others;
   const draft = useItemForm(folds, item);
 
-  // The form is longer than a phone's screen, so a field at fault may be out of sight.
-  const atFault = Object.entries(fieldNames)
-    .filter(([field]) => field in draft.form.formState.errors)
-    .map(([, name]) => name);
-
   const footer = (
     <>
-      {atFault.length > 0 && (
-        <Text variant="detail" color="danger" className="text-center">
-          Check the {listed(atFault)}.
-        </Text>
-      )}
+      <FieldsAtFault errors={draft.form.formState.errors} names={fieldNames} />
       <Button
         label={draft.progress === undefined ? 'Save' : 'Uploading the photo'}
         changes

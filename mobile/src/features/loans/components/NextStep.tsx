@@ -1,19 +1,17 @@
 import type { Loan } from '@folds/contract';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
+import { useSettled } from '../hooks/useSettled';
 import { useStepForm } from '../hooks/useStepForm';
 import { stepsOn, wordsFor, type Step } from '../steps';
 
 import { NoteField } from './NoteField';
 import type { PickedStep } from './StepSheet';
-
-/** The following step appears under the same finger, so a double tap must not take it too. */
-const settleMs = 600;
 
 interface NextStepProps {
   loan: Loan;
@@ -31,11 +29,7 @@ export function NextStep({ loan, step, otherwise, onPick }: NextStepProps) {
   );
   useLeaveGuard(hasNote);
 
-  const [settledStep, setSettledStep] = useState(step);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledStep(step), settleMs);
-    return () => clearTimeout(timer);
-  }, [step]);
+  const settled = useSettled(step);
 
   function dropNote() {
     clear();
@@ -55,7 +49,7 @@ export function NextStep({ loan, step, otherwise, onPick }: NextStepProps) {
         icon={icon}
         size="large"
         changes
-        disabled={!allowed || step !== settledStep}
+        disabled={!allowed || !settled}
         loading={sending}
         onPress={send}
       />
