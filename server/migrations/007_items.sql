@@ -16,16 +16,7 @@ create table items (
   lending text check (lending in ('reserved', 'on_loan')),
   due_date date,
   passing boolean not null default false,
-
   shared boolean generated always as (fold_ids <> '{}') stored,
-  status text generated always as (
-    case
-      when archived then 'archived'
-      when passing then 'passing_along'
-      when lending = 'on_loan' then 'on_loan'
-      else 'available'
-    end
-  ) stored,
 
   unique (id, owner_id),
   constraint lent_items_stay_put check (lending is null or not (archived or passing))
@@ -34,29 +25,36 @@ create index on items (owner_id, created_at desc, id desc);
 create index on items (photo_path);
 create index on items using gin (fold_ids);
 
--- The truth about who sees an item. Its keys allow only an owner's own items in their own Folds,
--- and end the sharing when the membership ends.
+-- The truth about who sees an item: one listing for each of its Folds. The keys allow only an
+-- owner's own items in their own Folds, and end the sharing when the membership ends.
 create table item_visibility (
   item_id uuid not null,
   fold_id uuid not null,
   owner_id uuid not null default me(),
-  -- Copies of the item's `archived` and `search_name`, so that counting or searching a Fold reads
-  -- one run of an index, and not an item at a time.
-  hidden boolean not null default false,
-  search_name text not null default '',
   listed_at timestamptz not null default app_now(),
+
+  -- Kept by `copy_card`, so that showing, searching or counting a Fold reads one run of an index,
+  -- and not an item at a time. `hidden` is the item's `archived`.
+  hidden boolean not null default false,
+  name text not null default '',
+  search_name text not null default '',
+  photo_path text collate "C" not null default '',
+  lending text,
+  due_date date,
+  passing boolean not null default false,
+
   primary key (item_id, fold_id),
   foreign key (item_id, owner_id) references items (id, owner_id) on delete cascade,
   foreign key (fold_id, owner_id) references memberships on delete cascade
 );
 create index on item_visibility (fold_id, listed_at desc, item_id desc)
-include (owner_id, search_name) where not hidden;
+include (owner_id, passing, search_name, name, photo_path, lending, due_date) where not hidden;
 create index on item_visibility (owner_id, fold_id);
 
 alter table items enable row level security;
 grant
   select (id, owner_id, name, search_name, photo_path, care_note, archived, created_at, updated_at,
-    lending, due_date, passing, shared, status),
+    lending, due_date, passing, shared),
   insert (name, search_name, photo_path, care_note),
   update (name, search_name, photo_path, care_note, archived, updated_at),
   delete
@@ -89,28 +87,52 @@ begin
 end $$;
 grant execute on function lock_item to folds_member;
 
--- Keeps the copies that `items` and `item_visibility` hold of each other.
+-- Left to the keys, a member's going would lock their listings first and their items second.
+create function lock_listed_items() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform from items where id = any (array(
+    select item_id from item_visibility where (owner_id, fold_id) = (old.user_id, old.fold_id)
+  )) order by id for no key update;
+  return old;
+end $$;
+create trigger lock_listed_items before delete on memberships
+for each row execute function lock_listed_items();
+
 -- Argument: the column with the item's id.
 create function copy_audience() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   item uuid := to_jsonb(coalesce(new, old)) ->> tg_argv[0];
-  is_archived boolean;
-  words text;
 begin
-  -- Locked in a statement of its own, so that the next ones see whatever the lock waited for.
-  -- The name is cut to what an index entry can hold, which is far more than any real name needs.
-  select archived, left(search_name, 500) into is_archived, words
-  from items where id = item for no key update;
-  update item_visibility set hidden = is_archived, search_name = words
-  where item_id = item and (hidden, search_name) <> (is_archived, words);
+  -- Locked in a statement of its own, so that the next one sees whatever the lock waited for.
+  perform from items where id = item for no key update;
   update items
-  set fold_ids = array(select fold_id from item_visibility where item_id = item and not hidden)
+  set fold_ids = array(select fold_id from item_visibility where item_id = item and not archived)
   where id = item;
   return null;
 end $$;
 create trigger copy_audience after insert or delete on item_visibility
 for each row execute function copy_audience('item_id');
-create trigger copy_audience after update of archived, search_name on items
-for each row when (old.archived <> new.archived or old.search_name <> new.search_name)
-execute function copy_audience('id');
+create trigger copy_audience after update of archived on items
+for each row when (old.archived <> new.archived) execute function copy_audience('id');
+
+-- This also fills a new listing, since that changes the item's `fold_ids`.
+create function copy_card() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  item items;
+begin
+  -- Another trigger may have changed the item since `new`.
+  select * into item from items where id = new.id;
+  -- An index entry has room for about 2,500 bytes of names, far more than any real one needs.
+  item.search_name := left(item.search_name, (2500 - octet_length(item.name)) / 4);
+  update item_visibility
+  set (hidden, name, search_name, photo_path, lending, due_date, passing) =
+    (item.archived, item.name, item.search_name, item.photo_path, item.lending, item.due_date, item.passing)
+  where item_id = item.id
+    and (hidden, name, search_name, photo_path, lending, due_date, passing) is distinct from
+    (item.archived, item.name, item.search_name, item.photo_path, item.lending, item.due_date, item.passing);
+  return null;
+end $$;
+create trigger copy_card after update on items for each row execute function copy_card();

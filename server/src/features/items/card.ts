@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { itemCard } from '@folds/contract';
 
-/** The contract's item card, from `item_cards` under the name `card`. */
+/** The contract's item card, from `item_cards` or `fold_cards` under the name `card`. */
 export const cardColumns = itemCard.keyof().options.map((field) => `card.${field}` as const);
 
 /**

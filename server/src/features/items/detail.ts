@@ -17,7 +17,8 @@ import { nameMatches, patternsOf } from './search';
 // None of these asks who the caller is: the row policies leave each person their own share.
 
 const folds = sql<Item['folds']>`(
-  select coalesce(json_agg(json_build_object('id', id, 'name', name, 'kind', kind) order by name), '[]')
+  select coalesce(json_agg(
+    json_build_object('id', id, 'name', folds.name, 'kind', kind) order by folds.name), '[]')
   from item_visibility join folds on folds.id = fold_id where item_id = card.id)`;
 
 const openLoans = sql<Item['openLoans']>`(

@@ -1,6 +1,10 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { foldOf, itemIn, loanAt, on, street } from '../../../test/scenes';
+import { itemCard, limits } from '@folds/contract';
+
+import { uploadPhoto } from '../../../test/photos';
+import { dayIn, foldOf, itemIn, loanAt, on, street } from '../../../test/scenes';
 import { startWorld } from '../../../test/world';
 
 const world = await startWorld();
@@ -69,6 +73,65 @@ test('"available now" leaves out what is reserved or out, but not what is only a
   const available = (q = '') => namesIn(scene.borrower, scene.fold, { available: 'true', q });
   expect(await available()).toEqual(['returned', 'requested', 'Drill']);
   expect(await available('return')).toEqual(['returned']);
+});
+
+test('through every kind of change, each Fold’s grid shows the card that the item itself does', async () => {
+  const scene = await street(world);
+  const { owner, borrower, fold, item } = scene;
+  const cousin = await world.person('Cousin');
+  const family = await foldOf(owner, [cousin]);
+  const edit = (body) => owner.call('updateItem', { ...on(item), body });
+  let loan;
+  const changes = {
+    share: () => edit({ foldIds: [fold.id, family.id] }),
+    rename: () => edit({ name: 'Hammer "drill"' }),
+    photograph: async () => edit({ photoPath: await uploadPhoto(owner) }),
+    ask: async () => (loan = await loanAt('requested', scene)),
+    accept: () => owner.call('acceptLoan', on(loan)),
+    handOff: () =>
+      Promise.all([owner, borrower].map((one) => one.call('confirmHandoff', on(loan)))),
+    async extend() {
+      await borrower.call('askExtension', { ...on(loan), body: { untilDate: dayIn(world, 30) } });
+      await owner.call('acceptExtension', on(loan));
+    },
+    close: () => owner.call('closeLoan', { ...on(loan), body: { outcome: 'back' } }),
+    offer: () => owner.call('startPassAlong', { ...on(item), body: { foldId: fold.id } }),
+    async archiveAndRestore() {
+      await owner.call('archiveItem', on(item));
+      await owner.call('restoreItem', on(item));
+    },
+  };
+  for (const [name, change] of Object.entries(changes)) {
+    await change();
+    for (const [person, where] of [
+      [owner, family],
+      [borrower, fold],
+      [cousin, family],
+    ]) {
+      const card = itemCard.parse(await person.call('getItem', on(item)));
+      expect((await person.call('listFoldItems', on(where))).data, name).toEqual([card]);
+    }
+  }
+});
+
+test('a name of as many bytes as are allowed is listed whole, and found', async () => {
+  const { owner, borrower, fold } = await street(world);
+  // Vowel signs stay in the searched name too, and in random order they do not compress.
+  const sign = fc.integer({ min: 0x93e, max: 0x94c }).map((code) => String.fromCodePoint(code));
+  const signs = Math.floor(limits.bytesPerCharacter / 3);
+  const letter = fc
+    .array(sign, { minLength: signs, maxLength: signs })
+    .map((all) => `x${all.join('')}`);
+  const name = fc.sample(fc.noBias(letter), { seed: 1, numRuns: limits.itemName }).join('');
+  expect(Buffer.byteLength(name)).toBe(limits.itemName * limits.bytesPerCharacter);
+  await loanAt('accepted', {
+    world,
+    owner,
+    borrower,
+    fold,
+    item: await itemIn(owner, [fold], name),
+  });
+  expect(await namesIn(borrower, fold, { q: name.slice(0, 5) })).toEqual([name]);
 });
 
 describe('paging', () => {

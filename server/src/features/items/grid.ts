@@ -21,33 +21,21 @@ interface Filters {
 
 /** The busiest query of all, so the database writes the page's JSON and the server passes it on. */
 const gridPage = statement((db, { foldId, patterns, available, ...span }: Filters & Span) => {
-  // The limit keeps this a lookup for each listing in turn, which stops once the page is full.
-  const card = db
-    .selectFrom('itemCards as card')
-    .select(cardColumns)
-    .where(sql<boolean>`id = item_id`)
-    .$if(available === true, (query) => query.where('availability', '=', 'available'))
-    .limit(sql.lit(1));
   const listed = db
-    .selectFrom('itemVisibility')
-    .crossJoinLateral(card.as('card'))
-    .selectAll('card')
-    .select([
-      'listedAt',
-      sql`row_number() over (order by listed_at desc, item_id desc)`.as('place'),
-    ])
+    .selectFrom('foldCards as card')
+    .select([...cardColumns, 'listedAt'])
     .where('foldId', '=', foldId)
-    .where(sql<boolean>`not hidden`)
     .where(nameMatches(patterns))
-    .$call(newestFirst(span, 'listedAt', 'itemId'));
+    .$if(available === true, (query) => query.where('availability', '=', 'available'))
+    .$call(newestFirst(span, 'listedAt'));
 
   const { limit } = span;
   return db
     .selectFrom(listed.as('card'))
     .select([
-      sql<string | null>`string_agg(${cardJson}, ',') filter (where place <= ${limit})`.as('cards'),
-      sql<string>`min(listed_at) filter (where place = ${limit})`.as('lastTime'),
-      sql<string>`min(card.id::text) filter (where place = ${limit})`.as('lastId'),
+      sql<string | null>`array_to_string((array_agg(${cardJson}))[1 : ${limit}], ',')`.as('cards'),
+      sql<string>`(array_agg(listed_at))[${limit}]`.as('lastTime'),
+      sql<string>`(array_agg(id))[${limit}]`.as('lastId'),
       sql<boolean>`count(*) > ${limit}`.as('more'),
     ]);
 });

@@ -3,7 +3,6 @@ import type { Api, InputOf } from '@folds/contract';
 
 import type { Caller } from '../../platform/database/gateway';
 import { lockQuotas, requireFewerThan } from '../../platform/database/quotas';
-import { holdMyFolds } from '../folds/folds';
 
 import { requireMyFolds, setAudience } from './audience';
 import { getItem } from './detail';
@@ -40,7 +39,7 @@ export async function updateItem(
   id: string,
   { foldIds, ...details }: Partial<ItemFields>
 ) {
-  await (foldIds ? requireMyFolds(caller, foldIds) : holdMyFolds(caller));
+  if (foldIds) await requireMyFolds(caller, foldIds);
   await lockItemFor(caller, id, 'edit');
   // A change of audience alone leaves `updatedAt` as it is, or members could tell that one was made.
   if (Object.keys(details).length > 0) {
@@ -62,7 +61,6 @@ export async function updateItem(
 }
 
 export async function setArchived(caller: Caller, id: string, archived: boolean) {
-  await holdMyFolds(caller);
   await lockItemFor(caller, id, archived ? 'archive' : 'restore');
   await caller.db
     .updateTable('items')
@@ -73,7 +71,6 @@ export async function setArchived(caller: Caller, id: string, archived: boolean)
 }
 
 export async function deleteItem(caller: Caller, id: string) {
-  await holdMyFolds(caller);
   await lockItemFor(caller, id, 'delete');
   await caller.db.deleteFrom('items').where('id', '=', id).execute();
 }

@@ -100,23 +100,21 @@ describe.runIf(process.env.TEST_DATABASE_URL)('at the same moment', async () => 
     }
   });
 
-  // A removal locks an item's listings and then the item, so the other order could deadlock with it.
-  test.each([
-    ['renaming', (item) => owner.call('updateItem', { ...on(item), body: { name: 'Saw' } })],
-    ['archiving', (item) => owner.call('archiveItem', on(item))],
-    ['deleting', (item) => owner.call('deleteItem', on(item))],
-  ])('%s waits for a removal before it locks the item', async (_, change) => {
+  // Every change to an item goes on to its listings, so the other order could deadlock with any.
+  test('a removal waits for an item before it locks the item’s listings', async () => {
     const item = await itemIn(owner, [fold]);
     const waiters = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-    let changing;
+    let removal;
     await world.db.transaction().execute(async (db) => {
-      await sql`select from memberships where user_id = ${owner.id} for update`.execute(db);
-      changing = change(item);
+      await sql`select from items where id = ${item.id} for no key update`.execute(db);
+      removal = remove(owner);
       await expect
         .poll(async () => (await waiters.execute(world.db)).rows, { timeout: 10_000 })
         .toHaveLength(1);
-      await sql`select from items where id = ${item.id} for update nowait`.execute(db);
+      await sql`select from item_visibility where item_id = ${item.id} for update nowait`.execute(
+        db
+      );
     });
-    await changing;
+    await removal;
   });
 });

@@ -5,7 +5,6 @@ import type { Loan, LoanAction, LoanEventKind } from '@folds/contract';
 import type { Caller } from '../../platform/database/gateway';
 import type { Tables } from '../../platform/database/tables';
 import { conflict, invalidField } from '../../platform/errors';
-import { holdMyFolds } from '../folds/folds';
 import { setArchived } from '../items/items';
 
 import { getLoan, lockLoan } from './detail';
@@ -110,8 +109,6 @@ export async function closeLoan(
   id: string,
   { outcome, note }: Noted & { outcome: 'back' | 'lost' }
 ) {
-  // Archiving a lost item needs this lock, and it comes before the item's.
-  await holdMyFolds(caller);
   const loan = await lockLoan(caller, id);
   requireLoanAction('close', loan, caller.now);
   if (outcome === 'lost' && !loan.canCloseAsLost) {

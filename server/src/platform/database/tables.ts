@@ -141,7 +141,6 @@ export interface Tables {
     photoPath: string;
     careNote: string | null;
     archived: Generated<boolean>;
-    status: GeneratedAlways<ItemCard['status']>;
     dueDate: GeneratedAlways<CalendarDate | null>;
     createdAt: GeneratedTimestamp;
     updatedAt: GeneratedTimestamp;
@@ -151,9 +150,9 @@ export interface Tables {
     foldId: string;
     ownerId: Generated<string>;
     hidden: Generated<boolean>;
-    searchName: Generated<string>;
     listedAt: GeneratedTimestamp;
   };
+  foldCards: ItemCard & { foldId: string; listedAt: string };
   itemCards: ItemCard & {
     searchName: string;
     careNote: string | null;
