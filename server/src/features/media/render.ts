@@ -54,20 +54,27 @@ async function thumbnail(file: Buffer, { autoOrient: { width, height } }: Metada
   return usual.length <= THUMB_BYTES ? usual : encode(BUSY_THUMB_WEBP);
 }
 
-/**
- * Each size streams from the file on a thread of its own, so no whole picture is held in memory.
- * Node has four threads for images, files and password hashes, so photos go one at a time.
- */
-const queue = fastq.promise(async ([file, header]: [Buffer, Metadata]): Promise<Renditions> => {
-  const [full, thumb] = await Promise.allSettled([fullSize(file), thumbnail(file, header)]);
-  if (full.status === 'rejected' || thumb.status === 'rejected') throw refusals.damaged();
-  return { full: full.value, thumb: thumb.value };
-}, 1);
+/** Other kinds hold the whole picture in memory to decode it, so they are decoded only once. */
+const streams = ({ format, isProgressive }: Metadata) => format === 'jpeg' && !isProgressive;
+
+async function bothSizes([file, header]: [Buffer, Metadata]): Promise<Renditions> {
+  const full = fullSize(file);
+  const thumb = streams(header)
+    ? thumbnail(file, header)
+    : full.then(async (jpeg) => thumbnail(jpeg, await sharp(jpeg).metadata()));
+  // The next photo's turn waits for both, even if one has failed.
+  await Promise.allSettled([full, thumb]);
+  return { full: await full, thumb: await thumb };
+}
+
+/** Node has four threads for images, files and password hashes, so photos go one at a time. */
+const queue = fastq.promise(bothSizes, 1);
+
+const refuseAsDamaged = () => Promise.reject(refusals.damaged());
 
 /** The two files that are stored for an upload. Anything but a whole photo is refused. */
 export async function render(file: Buffer): Promise<Renditions> {
   const header = await inspect(file);
-  if (header.compression !== 'hevc') return queue.push([file, header]);
-  const jpeg = await heicToJpeg(file, header).catch(() => Promise.reject(refusals.damaged()));
-  return render(Buffer.from(jpeg));
+  if (header.compression !== 'hevc') return queue.push([file, header]).catch(refuseAsDamaged);
+  return render(Buffer.from(await heicToJpeg(file, header).catch(refuseAsDamaged)));
 }
