@@ -13,6 +13,13 @@ interface Lane {
   movedAt: number;
 }
 
+/** All that is sent in this turn of the event loop goes out in one system call. */
+function gatherWrites({ connection: { stream } }: pg.PoolClient) {
+  if (stream.writableCorked) return;
+  stream.cork();
+  setImmediate(() => stream.uncork());
+}
+
 /**
  * Lets reads share a few connections, each sent without waiting for the answers ahead of it. That
  * keeps the database awake, and waking it costs as much as a small read does. Only a statement
@@ -39,6 +46,7 @@ export function shareConnections(pool: pg.Pool) {
     lane.reads++;
     try {
       client = await lane.client;
+      gatherWrites(client);
       return await use(client);
     } finally {
       lane.movedAt = performance.now();
