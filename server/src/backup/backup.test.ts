@@ -1,4 +1,4 @@
-import { mkdtemp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -223,6 +223,15 @@ test.skipIf(onPostgres)('seven dailies are kept, share their photos, and restore
   await restore(config, newest);
   expect(await contentsAt(settings)).toEqual(await contentsOf(world.db, context.files));
 
-  await writeFile(path.join(backups, 'photos', (await shared())[0]), 'rot');
-  await expect(restore(config, newest)).rejects.toThrow('missing or damaged');
+  const [rotten] = await shared();
+  await writeFile(path.join(backups, 'photos', rotten), 'rot');
+  const second = await unused();
+  await rename(path.join(backups, 'photos'), path.join(backups, 'elsewhere'));
+  await expect(restore(second.config, newest)).rejects.toThrow('needs its photos');
+  await rename(path.join(backups, 'elsewhere'), path.join(backups, 'photos'));
+  await restore(second.config, newest);
+  const [whole, spoilt] = [await contentsAt(settings), await contentsAt(second.settings)];
+  expect(spoilt.tables).toEqual(whole.tables);
+  const sound = Object.entries(whole.photos).filter(([, hash]) => !rotten.endsWith(hash));
+  expect(spoilt.photos).toEqual(Object.fromEntries(sound));
 });

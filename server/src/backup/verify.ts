@@ -1,3 +1,6 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
 import { HostError } from '../platform/errors';
 
 import { damaged, readArchive } from './archive';
@@ -16,10 +19,11 @@ export async function* readBackup(file: string): Entries {
       continue;
     }
     const content = await readShared(folder, entry.content.toString());
-    if (!content) {
-      throw new HostError(`A photo of this daily backup is missing or damaged in ${folder}.`);
+    if (!content && !existsSync(folder)) {
+      throw new HostError(`This daily backup needs its photos in ${path.resolve(folder)}.`);
     }
-    yield photoEntry('photos', held.key, content);
+    // Every daily backup shares that file, so its loss must not cost them all.
+    yield photoEntry(content ? 'photos' : 'missing', held.key, content);
   }
 }
 
