@@ -12,6 +12,7 @@ const neededAction = z.object({
     'handoff',
     'return',
     'extension',
+    'wanted_back',
     'incident',
     'pass_choose',
     'pass_handoff',

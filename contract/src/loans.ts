@@ -90,6 +90,7 @@ export const loanSummary = z.object({
   ownerConfirmed: z.boolean().describe('Of the handoff.'),
   borrowerConfirmed: z.boolean(),
   extensionDate: calendarDate.nullable().describe('A later until-date that awaits an answer.'),
+  wantedBack: z.boolean().describe('The owner has asked for it back, and is still waiting.'),
   incident: z
     .object({
       id,

@@ -15,6 +15,8 @@ create table loans (
   -- A later until-date that the borrower has asked for.
   extension_date date,
   asked_back_at timestamptz,
+  -- The owner has asked for it back, and has agreed to no later date since.
+  wanted_back boolean not null default false,
   created_at timestamptz not null default app_now(),
   -- The time of the last step, and so for a returned loan the time of its return.
   updated_at timestamptz not null default app_now(),
@@ -75,7 +77,8 @@ alter table loans enable row level security;
 grant
   select,
   insert (item_id, fold_id, from_date, until_date, message),
-  update (state, owner_confirmed, borrower_confirmed, until_date, extension_date, asked_back_at, updated_at)
+  update (state, owner_confirmed, borrower_confirmed, until_date, extension_date, asked_back_at,
+    wanted_back, updated_at)
 on loans to folds_member;
 create policy parties_see on loans for select
 using (owner_id = (select me()) or borrower_id = (select me()));

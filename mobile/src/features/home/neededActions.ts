@@ -32,6 +32,11 @@ const looks: Record<NeededAction['kind'], Look> = {
     tone: 'warning',
     sentence: (who) => `${who} asks to keep it longer`,
   },
+  wanted_back: {
+    label: 'Wanted back',
+    tone: 'warning',
+    sentence: (who) => `${who} would like it back`,
+  },
   incident: {
     label: 'Incident',
     tone: 'danger',

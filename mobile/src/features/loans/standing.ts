@@ -81,11 +81,7 @@ function borrowed({ loan, them, item, when }: View): Standing {
     next: 'start-return',
     hint: `Let ${them} know when you set off to return it.`,
   } as const;
-  // Agreeing to a later date takes back an earlier call for the item.
-  const lastWord = loan.events
-    .filter(({ kind }) => /asked_back|extension_accepted/.test(kind))
-    .at(-1);
-  if (lastWord?.kind === 'asked_back') {
+  if (loan.wantedBack) {
     const hint = `It ${loan.overdue ? 'was' : 'is'} due back ${due}. ${step.hint}`;
     return { ...step, turn: 'mine', sentence: `${them} would like ${item} back.`, hint };
   }

@@ -14,6 +14,7 @@ const onLoans = sql`
       when state = 'returning' and ${myRole} = 'owner' then 'return'
       when ${pendingExtension} is not null and ${myRole} = 'owner' then 'extension'
       when ${isOverdue} then 'overdue'
+      when wanted_back and ${myRole} = 'borrower' and ${pendingExtension} is null then 'wanted_back'
       when state = 'accepted'
         and not case ${myRole} when 'owner' then owner_confirmed else borrower_confirmed end then 'handoff'
     end as kind,

@@ -41,6 +41,28 @@ test('"Action needed" follows whose turn it is', async () => {
   expect(await turns()).toEqual([[], []]);
 });
 
+test('a call for the item waits for its borrower, until a later date is agreed or it sets off', async () => {
+  const scene = await street(world);
+  const { owner, borrower } = scene;
+  const loan = await loanAt('handed_off', scene);
+  const askForTime = () =>
+    borrower.call('askExtension', { ...on(loan), body: { untilDate: '2099-01-01' } });
+
+  await owner.call('askBack', on(loan));
+  expect([await needed(owner), await needed(borrower)]).toEqual([[], ['wanted_back']]);
+  await askForTime();
+  expect(await needed(borrower)).toEqual([]);
+  await owner.call('declineExtension', on(loan));
+  expect(await needed(borrower)).toEqual(['wanted_back']);
+  await askForTime();
+  await owner.call('acceptExtension', on(loan));
+  expect(await needed(borrower)).toEqual([]);
+
+  world.clock.advance(DAY);
+  expect(await owner.call('askBack', on(loan))).toMatchObject({ wantedBack: true });
+  expect(await borrower.call('startReturn', on(loan))).toMatchObject({ wantedBack: false });
+});
+
 test('Home counts loans, unread alerts, members and items', async () => {
   const scene = await street(world);
   await loanAt('handed_off', scene);

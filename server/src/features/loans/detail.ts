@@ -42,7 +42,7 @@ export const selectLoans = (db: Db) =>
   db
     .selectFrom('loans')
     .select(['id', 'itemId', 'ownerId', 'borrowerId', 'foldId', 'fromDate', 'untilDate', 'message'])
-    .select(['state', 'ownerConfirmed', 'borrowerConfirmed', 'askedBackAt'])
+    .select(['state', 'ownerConfirmed', 'borrowerConfirmed', 'askedBackAt', 'wantedBack'])
     .select(['itemName', 'itemPhotoPath', 'careNote', 'foldName', 'createdAt', 'updatedAt'])
     .select([
       personIn('loans.ownerId').as('owner'),

@@ -22,8 +22,8 @@ interface Noted {
   note?: string | null;
 }
 
-/** An unanswered extension lapses once the loan is on its way out. */
-const ending = { extensionDate: null };
+/** A call for more time, or for the item, lapses once the loan is on its way out. */
+const ending = { extensionDate: null, wantedBack: false };
 
 /** What each step that needs no more than a note does. Whether it is allowed is in `rules.ts`. */
 const plainSteps = {
@@ -40,7 +40,7 @@ const plainSteps = {
   'start-return': () => ({ changes: { ...ending, state: 'returning' }, event: 'returning' }),
   'confirm-return': () => ({ changes: { state: 'returned' }, event: 'returned' }),
   'accept-extension': ({ extensionDate, untilDate }) => ({
-    changes: { untilDate: extensionDate ?? untilDate, extensionDate: null },
+    changes: { untilDate: extensionDate ?? untilDate, extensionDate: null, wantedBack: false },
     event: 'extension_accepted',
     untilDate: extensionDate,
   }),
@@ -49,7 +49,10 @@ const plainSteps = {
     event: 'extension_declined',
     untilDate: extensionDate,
   }),
-  'ask-back': (_loan, now) => ({ changes: { askedBackAt: now }, event: 'asked_back' }),
+  'ask-back': (_loan, now) => ({
+    changes: { askedBackAt: now, wantedBack: true },
+    event: 'asked_back',
+  }),
 } satisfies Partial<Record<LoanAction, (loan: LoanRow, now: Date) => Step>>;
 
 export type PlainStep = keyof typeof plainSteps;

@@ -174,6 +174,7 @@ export interface Tables {
     borrowerConfirmed: Generated<boolean>;
     extensionDate: CalendarDate | null;
     askedBackAt: Timestamp | null;
+    wantedBack: Generated<boolean>;
     itemName: Generated<string>;
     itemPhotoPath: string | null;
     careNote: string | null;
