@@ -109,6 +109,9 @@ export type LoanRole = LoanSummary['role'];
 
 export const loan = loanSummary.extend({
   events: z.array(loanEvent),
+  canSeeItem: z
+    .boolean()
+    .describe('False once it is deleted, or no longer shared with the caller.'),
   canAskAgain: z.boolean().describe('The loan is over, and its borrower may ask for the item.'),
 });
 export type Loan = z.infer<typeof loan>;

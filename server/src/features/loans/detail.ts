@@ -75,20 +75,22 @@ const events = sql<Loan['events']>`(
   ) order by seq), '[]')
   from loan_events where loan_id = loans.id)`;
 
+const canSeeItem = sql<boolean>`exists (select from items where id = loans.item_id)`;
+
 const canAskAgain = sql<boolean>`(not is_open and borrower_id = (select me())
   and exists (select from item_cards where id = loans.item_id and 'ask' = any (actions)))`;
 
 const wholeLoan = statement((db, { id }: { id: Param<string> }) =>
   selectLoans(db)
-    .select([events.as('events'), canAskAgain.as('canAskAgain')])
+    .select([events.as('events'), canSeeItem.as('canSeeItem'), canAskAgain.as('canAskAgain')])
     .where('id', '=', id)
 );
 
 export async function getLoan(caller: Caller, id: string): Promise<Loan> {
   const [row] = await wholeLoan(caller, { id });
   const loan = found(row);
-  const { events, canAskAgain } = loan;
-  return Object.assign(toLoanSummary(loan, caller.now), { events, canAskAgain });
+  const { events, canSeeItem, canAskAgain } = loan;
+  return Object.assign(toLoanSummary(loan, caller.now), { events, canSeeItem, canAskAgain });
 }
 
 const loanById = statement((db, { id }: { id: Param<string> }) =>

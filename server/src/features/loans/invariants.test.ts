@@ -151,6 +151,10 @@ test('any run of steps, departures and passing days leaves every loan sound', as
       const reminders = await overdueReminders(loan);
       expect(reminders).toBeLessThanOrEqual(3);
       seen.add(`${reminders} reminders`);
+      for (const party of partiesOf(loan)) {
+        const { status } = await party.attempt('getItem', { params: { id: loan.itemId } });
+        expect((await party.call('getLoan', on(loan))).canSeeItem).toBe(status === 200);
+      }
       // The owner needs nobody's help to finish a loan.
       const owner = people.find(({ id }) => id === loan.ownerId);
       if (isActive(loan)) await take(owner, loan, loan.state === 'accepted' ? 'cancel' : 'close');

@@ -7,14 +7,13 @@ import { RowGroup } from '@/components/RowGroup';
 import { SettingRow } from '@/components/SettingRow';
 import { formatDate } from '@/services/dates';
 
-import { isOver, partnerIn } from '../status';
+import { partnerIn } from '../status';
 
 export function LoanFacts({ loan }: { loan: Loan }) {
   const navigation = useNavigation();
   const { displayName, avatarPath } = partnerIn(loan);
   const role = loan.role === 'owner' ? 'Borrower' : 'Owner';
-  // Once a loan is over, its item may have changed hands or gone out of sight.
-  const id = isOver(loan) ? null : loan.itemId;
+  const id = loan.canSeeItem ? loan.itemId : null;
   return (
     <RowGroup>
       {loan.careNote ? (

@@ -26,6 +26,7 @@ export function useLoan(id: string) {
   }, [id, seenUpTo]);
 
   const row = data ? undefined : cachedRow(api.listLoans, id);
-  const loan: Loan | undefined = data ?? (row && { ...row, events: [], canAskAgain: false });
+  const loan: Loan | undefined =
+    data ?? (row && { ...row, events: [], canSeeItem: false, canAskAgain: false });
   return { data: loan, error, refetch };
 }
