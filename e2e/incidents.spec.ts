@@ -44,6 +44,11 @@ test('check 8: an incident that both accept shows agreed, then closed', async ({
   await button(ada.page, 'Close now').click();
   for (const { page } of [ada, ben]) await expect(shown(page, 'Closed')).toBeVisible();
   await expect(ben.page.getByLabel('Add a comment')).toBeHidden();
+  const alerts = async () =>
+    (await ben.call('listNotifications')).data.filter(
+      ({ incidentId, readAt }) => incidentId && !readAt
+    );
+  await expect.poll(alerts, 'Watching it happen has read its alerts').toEqual([]);
 });
 
 test('check 9: a new proposal resets both accepts', async ({ newPerson, newAccount }) => {

@@ -29,6 +29,10 @@ test('check 11: a tent that is passed along changes owner', async ({ newPerson, 
   await button(ada.page, 'Confirm handoff').click();
   await button(ada.page, 'Yes, handed over').click();
   await expect(heading(ada.page, 'Waiting for Ben')).toBeVisible();
+  expect((await ada.call('listNotifications')).data[0]).toMatchObject({
+    kind: 'pass_claimed',
+    readAt: expect.any(String),
+  });
 
   await ben.open();
   await button(ben.page, /Tent/).click();

@@ -70,8 +70,9 @@ export const notificationsApi = {
   readNotifications: endpoint({
     method: 'POST',
     path: '/notifications/read',
-    summary: 'Mark notifications read: these `ids`, those about one loan, or with neither, all',
-    body: z.object({ ids: ids.optional(), loanId: id.optional() }),
+    summary:
+      "Mark notifications read: these `ids`, those about a loan, an incident or an item's offer, or else all",
+    body: z.object({ ids, loanId: id, incidentId: id, itemId: id }).partial(),
     response: z.object({ unread: z.int() }),
   }),
   getNotificationPrefs: endpoint({

@@ -50,3 +50,19 @@ test('alerts are marked read by id, by loan or all at once, and only by their re
   expect(await read(owner, {})).toEqual({ unread: 0 });
   expect(await unreadKinds(borrower)).toHaveLength(2);
 });
+
+test('an incident’s alerts, and an offer’s, are marked read apart from the loan’s', async () => {
+  const scene = await street(world);
+  const { owner, borrower, fold, item } = scene;
+  const loan = await loanAt('returned', scene);
+  const before = await unreadKinds(owner);
+  const report = { type: 'damaged', description: 'Bent', proposal: 'repair' };
+  const incident = await borrower.call('openIncident', { ...on(loan), body: report });
+  await owner.call('startPassAlong', { ...on(item), body: { foldId: fold.id } });
+  await borrower.call('claimItem', on(item));
+
+  await owner.call('readNotifications', { body: { itemId: item.id } });
+  expect(await unreadKinds(owner)).toEqual(['incident_opened', ...before]);
+  await owner.call('readNotifications', { body: { incidentId: incident.id } });
+  expect(await unreadKinds(owner)).toEqual(before);
+});

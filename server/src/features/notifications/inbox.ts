@@ -60,7 +60,7 @@ export const unreadCount = sql<number>`(select count(*) from (
 
 export async function markRead(
   { db, userId, now }: Caller,
-  { ids, loanId }: InputOf<Api['readNotifications']>['body']
+  { ids, loanId, incidentId, itemId }: InputOf<Api['readNotifications']>['body']
 ) {
   await db
     .updateTable('notifications')
@@ -70,6 +70,12 @@ export async function markRead(
     .$if(ids !== undefined, (query) => query.where(sql<boolean>`id = any (${ids})`))
     .$if(loanId !== undefined, (query) =>
       query.where(sql<boolean>`loan_id = ${loanId} and incident_id is null`)
+    )
+    .$if(incidentId !== undefined, (query) =>
+      query.where(sql<boolean>`incident_id = ${incidentId}`)
+    )
+    .$if(itemId !== undefined, (query) =>
+      query.where(sql<boolean>`item_id = ${itemId} and loan_id is null`)
     )
     .execute();
   return db.selectNoFrom(unreadCount.as('unread')).executeTakeFirstOrThrow();

@@ -50,8 +50,8 @@ export const wording: Record<NotificationKind, Wording> = {
 
   incident_opened: ['incidents', (who, item) => `${who} opened an incident about ${item}.`],
   incident_commented: ['incidents', (who, item) => `${who} commented on the ${item} incident.`],
-  incident_proposed: ['incidents', (who, item) => `${who} proposed a new resolution for ${item}.`],
-  incident_accepted: ['incidents', (who, item) => `${who} accepted the resolution for ${item}.`],
+  incident_proposed: ['incidents', (who, item) => `${who} made a new proposal about ${item}.`],
+  incident_accepted: ['incidents', (who, item) => `${who} accepted the proposal about ${item}.`],
   incident_agreed: [
     'incidents',
     (who, item) => `You and ${who} agreed on what to do about ${item}.`,

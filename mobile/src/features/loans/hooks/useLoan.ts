@@ -1,10 +1,8 @@
 import { api, type Loan } from '@folds/contract';
-import { useEffect } from 'react';
 
-import { noteSeen } from '@/features/notifications/reading';
+import { useSeen } from '@/features/notifications/hooks/useSeen';
 import { cachedRow } from '@/hooks/usePages';
 import { useRead } from '@/hooks/useRead';
-import { useScreenFocused } from '@/hooks/useScreenFocused';
 import { useOnline } from '@/stores/connection';
 
 /** At a handoff or a return the two stand face to face, and cannot wait for the next alert. */
@@ -20,10 +18,7 @@ export function useLoan(id: string) {
     { refetchInterval: ({ state }) => online && atDoorstep(state.data) && doorstepIntervalMs }
   );
 
-  const seenUpTo = useScreenFocused() && data?.updatedAt;
-  useEffect(() => {
-    if (seenUpTo) void noteSeen({ loanId: id });
-  }, [id, seenUpTo]);
+  useSeen('loanId', id, data?.updatedAt);
 
   const row = data ? undefined : cachedRow(api.listLoans, id);
   const loan: Loan | undefined =

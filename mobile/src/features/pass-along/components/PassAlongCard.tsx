@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { IconSquare } from '@/components/IconSquare';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useSeen } from '@/features/notifications/hooks/useSeen';
 import { showSuccess } from '@/stores/toasts';
 
 import { standingForMember, standingForOwner } from '../standing';
@@ -20,6 +21,7 @@ export function PassAlongCard({ item }: { item: Item }) {
   const offer = item.passAlong;
   const mine = item.actions.includes('end-pass-along');
   const standing = offer && (mine ? standingForOwner : standingForMember)(item, offer);
+  useSeen('itemId', item.id, offer);
 
   function onReceived() {
     setReceiving(false);
