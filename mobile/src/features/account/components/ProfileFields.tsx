@@ -13,7 +13,7 @@ export function ProfileFields({ profile }: { profile: ProfileForm }) {
         control={control}
         name="displayName"
         label="Your name"
-        hint="What your neighbours, friends or family call you."
+        hint="What the people in your Folds call you."
         maxCharacters={limits.displayName}
         autoComplete="name"
         autoCapitalize="words"

@@ -44,14 +44,14 @@ export function SignIn({ invited, onPrivacy }: SignInProps) {
               </Text>
               <Text color="muted" className="text-center">
                 {invited
-                  ? 'You’ve been invited to a Fold. Sign in or create an account to join it.'
+                  ? 'You’ve been invited to a Fold. Create an account or sign in to join it.'
                   : 'Lend and borrow with the people you already know.'}
               </Text>
             </View>
             {choosingServer ? (
               <ServerForm onClose={() => setChoosingServer(false)} />
             ) : (
-              <SignInButtons />
+              <SignInButtons invited={invited} />
             )}
           </Card>
           {chooseServer && !choosingServer && (

@@ -5,24 +5,28 @@ import { Notice } from '@/components/Notice';
 
 import { startSignIn, useSignInFlow } from '../signInFlow';
 
-export function SignInButtons() {
+const ways = [
+  { way: 'sign-in', label: 'Sign in' },
+  { way: 'create', label: 'Create account' },
+] as const;
+
+export function SignInButtons({ invited }: { invited: boolean }) {
   const { busy, problem } = useSignInFlow();
+  // Most people who follow an invite have no account yet.
+  const likeliestFirst = invited ? [...ways].reverse() : ways;
   return (
     <View className="gap-3">
       {problem && <Notice tone="danger" message={problem} />}
-      <Button
-        label="Sign in"
-        loading={busy === 'sign-in'}
-        disabled={busy === 'create'}
-        onPress={() => startSignIn('sign-in')}
-      />
-      <Button
-        label="Create account"
-        variant="secondary"
-        loading={busy === 'create'}
-        disabled={busy === 'sign-in'}
-        onPress={() => startSignIn('create')}
-      />
+      {likeliestFirst.map(({ way, label }, place) => (
+        <Button
+          key={way}
+          label={label}
+          variant={place === 0 ? 'primary' : 'secondary'}
+          loading={busy === way}
+          disabled={Boolean(busy) && busy !== way}
+          onPress={() => startSignIn(way)}
+        />
+      ))}
     </View>
   );
 }
