@@ -4,7 +4,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { startWorld } from '../../../test/world';
 import { DAY } from '../../platform/clock';
 
-import { listReports } from '.';
+import { listReports } from './reports';
 
 const world = await startWorld();
 const ada = await world.person('Ada');

@@ -8,8 +8,6 @@ import type { Feature } from '../../platform/feature';
 
 import { forgetOldReports, storeReport } from './reports';
 
-export { listReports } from './reports';
-
 const REPORTS_AN_HOUR = 30;
 
 export const diagnostics: Feature = {

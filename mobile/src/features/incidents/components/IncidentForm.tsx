@@ -4,10 +4,10 @@ import { useController } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Chips } from '@/components/Chips';
 import { ChoiceList } from '@/components/ChoiceList';
+import { FieldsAtFault } from '@/components/FieldsAtFault';
 import { FormTextField } from '@/components/FormTextField';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { FieldsAtFault } from '@/features/items/components/FieldsAtFault';
 import { PhotoField } from '@/features/media/components/PhotoField';
 
 import { useIncidentForm } from '../hooks/useIncidentForm';

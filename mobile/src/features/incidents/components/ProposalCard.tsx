@@ -8,7 +8,7 @@ import { IconSquare } from '@/components/IconSquare';
 import { Pill } from '@/components/Pill';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useSettled } from '@/features/loans/hooks/useSettled';
+import { useSettled } from '@/hooks/useSettled';
 
 import { useResolving } from '../hooks/useResolving';
 import { nameOf, resolutions, standingOf } from '../wording';

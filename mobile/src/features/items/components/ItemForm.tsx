@@ -1,13 +1,13 @@
 import type { Item } from '@folds/contract';
 
 import { Button } from '@/components/Button';
+import { FieldsAtFault } from '@/components/FieldsAtFault';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import type { useMyFolds } from '@/features/folds/hooks/useMyFolds';
 
 import { useItemForm } from '../hooks/useItemForm';
 
-import { FieldsAtFault } from './FieldsAtFault';
 import { ItemFields } from './ItemFields';
 import { NeedsFold } from './NeedsFold';
 

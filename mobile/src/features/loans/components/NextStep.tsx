@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSettled } from '@/hooks/useSettled';
 
-import { useSettled } from '../hooks/useSettled';
 import { useStepForm } from '../hooks/useStepForm';
 import { stepsOn, wordsFor, type Step } from '../steps';
 

@@ -1,7 +1,7 @@
 import type { Item } from '@folds/contract';
 
 import { Button } from '@/components/Button';
-import { useSettled } from '@/features/loans/hooks/useSettled';
+import { useSettled } from '@/hooks/useSettled';
 
 import { useClaim } from '../hooks/useClaim';
 

@@ -1,5 +1,6 @@
-import { Text } from '@/components/Text';
 import { listed } from '@/services/words';
+
+import { Text } from './Text';
 
 interface FieldsAtFaultProps {
   errors: object;
