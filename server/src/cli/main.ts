@@ -61,7 +61,7 @@ for (const [usage, description] of [
   ['show [username]', 'list the accounts, or one person’s Folds and active loans'],
   ['close-loan <id>', 'end a loan whose owner has vanished'],
   ['set-admin <fold-id> <username>', 'make a member the admin of a Fold'],
-  ['diagnostics', 'list the crash and timing reports, newest first'],
+  ['diagnostics', 'list the crash and speed reports, newest first'],
 ] as const) {
   const command = program.command(usage).description(description);
   command.action(async () => {

@@ -21,7 +21,9 @@ export async function setAdmin(db: Db, foldId: string, username: string) {
     .select(['id', 'name'])
     .where('id', '=', id.safeParse(foldId.trim()).data ?? null)
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => new HostError(`No Fold has the id "${foldId}".`));
+    .executeTakeFirstOrThrow(
+      () => new HostError(`No Fold has the id "${foldId}": "folds show USERNAME" lists them.`)
+    );
   await db
     .selectFrom('memberships')
     .select('userId')

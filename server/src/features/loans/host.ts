@@ -32,7 +32,9 @@ export async function closeLoanAsHost(db: Db, loanId: string) {
   const loan = await named
     .select(['id', 'state', 'itemName'])
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => new HostError(`No loan has the id "${loanId}".`));
+    .executeTakeFirstOrThrow(
+      () => new HostError(`No loan has the id "${loanId}": "folds show USERNAME" lists them.`)
+    );
 
   const states = waysOut[loan.state];
   if (!states) throw new HostError(`That loan is not active: it is ${loan.state}.`);
