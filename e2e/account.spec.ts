@@ -4,7 +4,7 @@ import { drillAmong, on } from './support/lending';
 
 const toggle = (page, name: string) => page.getByRole('switch', { name: new RegExp(name) });
 
-test('check 12: deletion is refused until the loan is back, then leaves a fresh start', async ({
+test('deletion is refused until the loan is back, then leaves a fresh start', async ({
   newPerson,
   newAccount,
 }) => {

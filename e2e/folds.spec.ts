@@ -13,7 +13,7 @@ async function join(page, text) {
   await button(page, 'Join Fold').click();
 }
 
-test('check 2: an admin makes a code, and whoever enters it appears under Members', async ({
+test('an admin makes a code, and whoever enters it appears under Members', async ({
   newPerson,
 }) => {
   const permissions = ['clipboard-read', 'clipboard-write'];

@@ -1,6 +1,6 @@
 import { button, expect, test, title } from './support';
 
-test('check 1: a new account’s Home says how to begin', async ({ newPerson }) => {
+test('a new account’s Home says how to begin', async ({ newPerson }) => {
   const { page, open } = await newPerson('Ada');
   await open();
   await expect(title(page)).toHaveText('Hello, Ada');

@@ -6,7 +6,7 @@ const shown = (page, words: string) =>
 
 const report = { type: 'damaged', description: 'The chuck is bent.', proposal: 'repair' } as const;
 
-test('check 8: an incident that both accept shows agreed, then closed', async ({ newPerson }) => {
+test('an incident that both accept shows agreed, then closed', async ({ newPerson }) => {
   const [ada, ben] = await Promise.all([newPerson('Ada'), newPerson('Ben')]);
   const loan = await (await drillAmong(ada, ben)).lendTo(ben);
 
@@ -51,7 +51,7 @@ test('check 8: an incident that both accept shows agreed, then closed', async ({
   await expect.poll(alerts, 'Watching it happen has read its alerts').toEqual([]);
 });
 
-test('check 9: a new proposal resets both accepts', async ({ newPerson, newAccount }) => {
+test('a new proposal resets both accepts', async ({ newPerson, newAccount }) => {
   const [ada, ben] = await Promise.all([newPerson('Ada'), newAccount('Ben')]);
   const loan = await (await drillAmong(ada, ben)).lendTo(ben);
   const incident = await ben.call('openIncident', { ...on(loan), body: report });

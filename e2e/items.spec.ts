@@ -20,9 +20,7 @@ async function expectWholePhoto(page, size) {
   await button(page, 'Close').click();
 }
 
-test('check 3: an item listed in one Fold is absent for someone in another', async ({
-  newPerson,
-}) => {
+test('an item listed in one Fold is absent for someone in another', async ({ newPerson }) => {
   const [ada, cleo] = [await newPerson('Ada'), await newPerson('Cleo')];
   const street = await foldOf(ada, 'Maple Street');
   const club = await foldOf(ada, 'Book club', cleo);
@@ -52,7 +50,7 @@ test('check 3: an item listed in one Fold is absent for someone in another', asy
   await expect(cleo.page.getByText('Not here any more')).toBeVisible();
 });
 
-test('check 4: an item without a photo or a Fold is not saved', async ({ newPerson }) => {
+test('an item without a photo or a Fold is not saved', async ({ newPerson }) => {
   const ada = await newPerson('Ada');
   const { page } = ada;
   await ada.open('/items/new');

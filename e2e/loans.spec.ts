@@ -4,7 +4,7 @@ import { byNextPoll, expectStanding } from './support/standing';
 
 const steps = (page) => page.getByRole('list', { name: 'Steps' });
 
-test('check 5: once both confirm the handoff, the drill is on loan', async ({ newPerson }) => {
+test('once both confirm the handoff, the drill is on loan', async ({ newPerson }) => {
   const [ada, ben] = await Promise.all([newPerson('Ada'), newPerson('Ben')]);
   const { item } = await drillAmong(ada, ben);
 
@@ -37,7 +37,7 @@ test('check 5: once both confirm the handoff, the drill is on loan', async ({ ne
   expect((await ada.call('listLoans')).data).toMatchObject([{ state: 'handed_off' }]);
 });
 
-test('check 6: the owner hears that it is on its way back, and confirms', async ({ newPerson }) => {
+test('the owner hears that it is on its way back, and confirms', async ({ newPerson }) => {
   const [ada, ben] = await Promise.all([newPerson('Ada'), newPerson('Ben')]);
   const loan = await (await drillAmong(ada, ben)).lendTo(ben);
   const listening = ada.page.waitForResponse(/\/alerts/);
@@ -61,10 +61,7 @@ test('check 6: the owner hears that it is on its way back, and confirms', async 
   await expect(ben.page.getByRole('heading', { name: 'Nothing borrowed' })).toBeVisible();
 });
 
-test('check 7: a second request waits until the drill is back', async ({
-  newPerson,
-  newAccount,
-}) => {
+test('a second request waits until the drill is back', async ({ newPerson, newAccount }) => {
   const [ada, ben, dev] = await Promise.all([
     newPerson('Ada'),
     newAccount('Ben'),

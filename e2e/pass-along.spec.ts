@@ -3,7 +3,7 @@ import { drillAmong, on } from './support/lending';
 
 const heading = (page, name: string) => page.getByRole('heading', { name });
 
-test('check 11: a tent that is passed along changes owner', async ({ newPerson, newAccount }) => {
+test('a tent that is passed along changes owner', async ({ newPerson, newAccount }) => {
   const [ada, ben, cy] = await Promise.all([newPerson('Ada'), newPerson('Ben'), newAccount('Cy')]);
   const { item, ask } = await drillAmong(ada, ben, cy);
   await ada.call('updateItem', { ...on(item), body: { name: 'Tent' } });

@@ -10,11 +10,12 @@ test('screens ask for little, and all at once', async ({ newPerson, newAccount }
 
   await test.step('a long Fold pages to its end, with few tiles and small photos', async () => {
     const photoPath = await ben.uploadPhoto();
-    for (let number = 1; number <= 115; number++) {
+    // The last page is long enough that no view of its end reaches back into the one before.
+    for (let number = 1; number <= 147; number++) {
       const body = { name: `Thing ${number}`, photoPath, foldIds: [fold.id] };
       await ben.call('createItem', { body });
     }
-    const scrolled = await scrollThroughFold(page, fold.id, 'Thing 115', 'Drill');
+    const scrolled = await scrollThroughFold(page, fold.id, 'Thing 147', 'Drill');
     expect(scrolled).toMatchObject({ pages: 3, photoSizes: ['thumb'] });
     expect(scrolled.mostTiles).toBeLessThan(60);
   });

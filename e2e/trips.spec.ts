@@ -5,7 +5,7 @@ const camping = { name: 'Camping', startDate: dayIn(10), endDate: dayIn(12) };
 
 const entry = (page, name: string) => page.getByRole('checkbox', { name });
 
-test('check 10: what is packed stays packed after a restart', async ({ newPerson, newAccount }) => {
+test('what is packed stays packed after a restart', async ({ newPerson, newAccount }) => {
   const [ada, ben] = await Promise.all([newAccount('Ada'), newPerson('Ben')]);
   const { fold, lendTo } = await drillAmong(ada, ben);
   await lendTo(ben);
