@@ -2,7 +2,8 @@
 -- it the columns that it needs, and row policies decide which rows. The account that runs these
 -- migrations owns the tables and so passes the policies, as do `security definer` functions.
 --
--- A function that reads a table is in PL/pgSQL, which keeps its plans. One in SQL plans each time.
+-- A function that reads a table is in PL/pgSQL, which keeps its plans. One in SQL plans each time,
+-- unless the planner can fold it into its caller.
 --
 -- Each file is one feature: its tables, then who may read and write them, then the triggers for
 -- what follows from a change. A function is `security definer` only to reach rows or columns that

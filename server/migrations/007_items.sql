@@ -47,6 +47,9 @@ create table item_visibility (
   foreign key (item_id, owner_id) references items (id, owner_id) on delete cascade,
   foreign key (fold_id, owner_id) references memberships on delete cascade
 );
+-- An index answers alone only for pages that have been vacuumed since they changed.
+alter table item_visibility
+set (autovacuum_vacuum_scale_factor = 0.005, autovacuum_vacuum_insert_scale_factor = 0.005);
 create index on item_visibility (fold_id, listed_at desc, item_id desc)
 include (owner_id, passing, search_name, name, photo_path, lending, due_date) where not hidden;
 create index on item_visibility (owner_id, fold_id);

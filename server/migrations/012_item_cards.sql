@@ -1,5 +1,6 @@
--- How an item reads to the caller, and what they may do with it. All of it runs with the caller's
--- own rights. The first two functions keep the rare case of an offer out of the grid's plan.
+-- How an item reads to the caller, and what they may do with it. This part of items comes late
+-- because it draws on loans and offers. All of it runs with the caller's own rights. The first two
+-- functions keep the rare case of an offer out of the grid's plan.
 
 create function offered_to_me(item uuid) returns boolean language plpgsql stable as $$
 begin

@@ -33,12 +33,14 @@ create index on idempotency_keys using gin (ids_in(answer)) with (gin_pending_li
 where answer is not null;
 
 -- The borrower's side is asked in two halves because each has its own index.
-create function my_loans() returns uuid[] language sql stable
-return array(
-  select id from loans where owner_id = me()
-  union all select id from loans where borrower_id = me() and is_open
-  union all select id from loans where borrower_id = me() and not is_open
-);
+create function my_loans() returns uuid[] language plpgsql stable as $$
+begin
+  return array(
+    select id from loans where owner_id = me()
+    union all select id from loans where borrower_id = me() and is_open
+    union all select id from loans where borrower_id = me() and not is_open
+  );
+end $$;
 
 -- Waits for every change under way that involves the caller, and keeps out new ones. Each lock is
 -- a statement of its own, so that it sees whatever the last one waited for.
