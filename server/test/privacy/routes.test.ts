@@ -43,9 +43,9 @@ const missing = (kind) =>
 const kinds = {
   ...{ folds: 'fold', foldId: 'fold', foldIds: 'fold', userId: 'person', claimantId: 'person' },
   ...{ items: 'item', itemId: 'item', itemIds: 'item', loans: 'loan', loanId: 'loan' },
-  ...{ incidents: 'incident', trips: 'trip', devices: 'device', ids: 'alert' },
+  ...{ incidents: 'incident', incidentId: 'incident', trips: 'trip', devices: 'device' },
   ...{ media: 'photo', photoPath: 'photo', photoPaths: 'photo', avatarPath: 'photo' },
-  ...{ q: 'search', cursor: 'cursor' },
+  ...{ ids: 'alert', q: 'search', cursor: 'cursor' },
 };
 
 /** The fields that name nothing, each with a value that passes validation. */

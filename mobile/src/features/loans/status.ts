@@ -23,9 +23,6 @@ export function statusOf({ state, overdue, lost }: LoanSummary): Status {
   return lost ? { label: 'Lost', tone: 'neutral' } : statuses[state];
 }
 
-export const isOver = ({ state }: LoanSummary): boolean =>
-  state === 'returned' || state === 'declined' || state === 'cancelled';
-
 /** The other party. */
 export const partnerIn = (loan: LoanSummary): Person =>
   loan.role === 'owner' ? loan.borrower : loan.owner;
