@@ -1,3 +1,4 @@
+import type { UnknownRow } from 'kysely';
 import pg from 'pg';
 import utils from 'pg/lib/utils.js';
 
@@ -22,7 +23,7 @@ interface QueryHooks extends pg.Submittable {
   handleDataRow(message: unknown): void;
   handleCommandComplete(message: unknown, connection: Connection): void;
 }
-type Callback = (error: Error | null, result: pg.QueryResult) => void;
+type Callback = (error: Error | null, result: pg.QueryResult<UnknownRow>) => void;
 const Query = pg.Query as unknown as new (
   text: string,
   values: unknown[],
@@ -94,7 +95,7 @@ const setUp = (client: pg.PoolClient) =>
 export async function queryAs(client: pg.PoolClient, identity: Identity, query: Prepared) {
   if (!readiness.has(client)) readiness.set(client, setUp(client));
   await readiness.get(client);
-  return new Promise<pg.QueryResult>((resolve, reject) => {
+  return new Promise<pg.QueryResult<UnknownRow>>((resolve, reject) => {
     client.query(
       new CallerQuery(identity, query, (error, result) => (error ? reject(error) : resolve(result)))
     );

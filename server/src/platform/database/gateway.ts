@@ -1,4 +1,4 @@
-import type { PostgresPoolClient } from 'kysely';
+import type { CompiledQuery, PostgresPoolClient, UnknownRow } from 'kysely';
 import type pg from 'pg';
 
 import type { Clock } from '../clock';
@@ -6,7 +6,7 @@ import { codeOf } from '../errors';
 
 import { prepared, queryAs } from './caller-query';
 import type { Identity, Prepared } from './caller-query';
-import { kyselyOver } from './kysely';
+import { kyselyOver, namedRows } from './kysely';
 import type { Db } from './kysely';
 import { shareConnections } from './lanes';
 import { withClient } from './pool';
@@ -18,30 +18,40 @@ export interface Session {
 }
 
 /** All that an operation knows: who is asking, when, and a database that shows only their rows. */
-export interface Caller {
-  db: Db;
-  userId: string;
-  sessionId: string;
-  now: Date;
+class Caller {
+  readonly userId: string;
+  readonly sessionId: string;
+  private kysely?: Db;
+
+  constructor(
+    session: Session,
+    readonly now: Date,
+    private readonly run: (query: Prepared) => Promise<pg.QueryResult<UnknownRow>>
+  ) {
+    this.userId = session.userId;
+    this.sessionId = session.id;
+  }
+
+  /** Made on first use, since the busy reads send only what is already compiled. */
+  get db(): Db {
+    const client = {
+      query: (text: string, values: unknown[]) => this.run(prepared(text, values)),
+      release() {},
+    } as unknown as PostgresPoolClient;
+    return (this.kysely ??= kyselyOver({ connect: async () => client, end: async () => {} }));
+  }
+
+  async send<Row>(query: CompiledQuery<Row>, values: unknown[]): Promise<Row[]> {
+    const { rows } = await this.run(prepared(query.sql, values));
+    return namedRows(query, rows);
+  }
 }
+export type { Caller };
 
 export type Work<Result> = (caller: Caller) => Promise<Result>;
 
 const DEADLOCK = '40P01';
 const MAX_TRIES = 3;
-
-function callerOver(
-  session: Session,
-  now: Date,
-  run: (query: Prepared) => Promise<pg.QueryResult>
-): Caller {
-  const client = {
-    query: (text: string, values: unknown[]) => run(prepared(text, values)),
-    release() {},
-  } as unknown as PostgresPoolClient;
-  const db = kyselyOver({ connect: async () => client, end: async () => {} });
-  return { db, userId: session.userId, sessionId: session.id, now };
-}
 
 /** The one way from a request to the database. Everything runs under the row policies. */
 export function createGateway(pool: pg.Pool, clock: Clock) {
@@ -52,7 +62,7 @@ export function createGateway(pool: pg.Pool, clock: Clock) {
     const now = clock.now();
     const identity: Identity = [session.id, now.toISOString(), 'false'];
     return work(
-      callerOver(session, now, (query) =>
+      new Caller(session, now, (query) =>
         withSharedClient((client) => queryAs(client, identity, query))
       )
     );
@@ -67,7 +77,7 @@ export function createGateway(pool: pg.Pool, clock: Clock) {
         open ? client.query(query) : Promise.reject(new Error('The transaction has ended.'));
       try {
         await queryAs(client, [session.id, now.toISOString(), 'true'], prepared('begin'));
-        const result = await work(callerOver(session, now, run)).finally(() => (open = false));
+        const result = await work(new Caller(session, now, run)).finally(() => (open = false));
         await client.query('commit');
         return result;
       } catch (error) {

@@ -26,7 +26,7 @@ export function statement<Params extends object, Row>(
 ) {
   const variants = new Map<string, CompiledQuery<Row>>();
 
-  function compile(db: Db, values: Record<string, unknown>) {
+  function compile(caller: Caller, values: Record<string, unknown>) {
     let mix = '';
     for (const name in values) mix += `${name}=${isSwitch(values[name]) ? values[name] : '?'} `;
     let query = variants.get(mix);
@@ -35,16 +35,16 @@ export function statement<Params extends object, Row>(
         name,
         isSwitch(value) ? value : sql.val(new Slot(name)),
       ]);
-      query = build(db, Object.fromEntries(params) as Params).compile();
+      query = build(caller.db, Object.fromEntries(params) as Params).compile();
       variants.set(mix, query);
     }
     return query;
   }
 
-  return async ({ db }: Caller, given: ValuesOf<Params>): Promise<Row[]> => {
+  return async (caller: Caller, given: ValuesOf<Params>): Promise<Row[]> => {
     const values: Record<string, unknown> = given;
-    const query = compile(db, values);
+    const query = compile(caller, values);
     const parameters = query.parameters.map((p) => (p instanceof Slot ? values[p.name] : p));
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    return caller.send(query, parameters);
   };
 }
