@@ -34,11 +34,15 @@ class Caller {
 
   /** Made on first use, since the busy reads send only what is already compiled. */
   get db(): Db {
+    return (this.kysely ??= this.makeDb());
+  }
+
+  private makeDb(): Db {
     const client = {
       query: (text: string, values: unknown[]) => this.run(prepared(text, values)),
       release() {},
     } as unknown as PostgresPoolClient;
-    return (this.kysely ??= kyselyOver({ connect: async () => client, end: async () => {} }));
+    return kyselyOver({ connect: async () => client, end: async () => {} });
   }
 
   async send<Row>(query: CompiledQuery<Row>, values: unknown[]): Promise<Row[]> {
