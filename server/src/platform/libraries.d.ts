@@ -3,8 +3,3 @@ declare module 'fs-native-extensions' {
   export function tryLock(descriptor: number): boolean;
   export function waitForLock(descriptor: number): Promise<void>;
 }
-
-declare module 'pg/lib/utils.js' {
-  const utils: { prepareValue(value: unknown): string | Buffer | null };
-  export default utils;
-}

@@ -58,6 +58,24 @@ describe.each(['read', 'change'] as const)('a %s', (access) => {
     });
   });
 
+  test('takes a session id as a value, whatever is in it', async () => {
+    const id = `${ben.id}', now(), false); --`;
+    await expect(run({ ...ada, id }, identity)).rejects.toThrow('type uuid');
+  });
+
+  test('is answered beside others that fail', async () => {
+    const divisors = Array.from({ length: 30 }, (_, index) => index % 2);
+    const seen = divisors.map((divisor) =>
+      run(ada, ({ db }) => sql`select me() as id, 1 / ${divisor}::int`.execute(db)).then(
+        ({ rows }) => rows[0].id,
+        ({ message }) => message
+      )
+    );
+    expect(await Promise.all(seen)).toEqual(
+      divisors.map((divisor) => (divisor ? ada.userId : 'division by zero'))
+    );
+  });
+
   test('is answered beside others that are refused, in a statement that is new to all', async () => {
     const text = sql`select me() as id, ${sql.lit(access)}`;
     const gone = { ...ada, id: randomUUID() };

@@ -4,18 +4,20 @@ import type pg from 'pg';
 import type { Clock } from '../clock';
 import { codeOf } from '../errors';
 
-import { prepared, queryAs } from './caller-query';
-import type { Identity, Prepared } from './caller-query';
+import { beginAs, readyForCallers } from './act-as';
 import { kyselyOver, namedRows } from './kysely';
 import type { Db } from './kysely';
 import { shareConnections } from './lanes';
 import { withClient } from './pool';
+import { sendPrepared } from './prepared';
 
 /** Whose access token a request carries. */
 export interface Session {
   id: string;
   userId: string;
 }
+
+type Run = (text: string, values: unknown[]) => Promise<pg.QueryResult<UnknownRow>>;
 
 /** All that an operation knows: who is asking, when, and a database that shows only their rows. */
 class Caller {
@@ -26,7 +28,7 @@ class Caller {
   constructor(
     session: Session,
     readonly now: Date,
-    private readonly run: (query: Prepared) => Promise<pg.QueryResult<UnknownRow>>
+    private readonly run: Run
   ) {
     this.userId = session.userId;
     this.sessionId = session.id;
@@ -38,15 +40,12 @@ class Caller {
   }
 
   private makeDb(): Db {
-    const client = {
-      query: (text: string, values: unknown[]) => this.run(prepared(text, values)),
-      release() {},
-    } as unknown as PostgresPoolClient;
+    const client = { query: this.run, release() {} } as unknown as PostgresPoolClient;
     return kyselyOver({ connect: async () => client, end: async () => {} });
   }
 
   async send<Row>(query: CompiledQuery<Row>, values: unknown[]): Promise<Row[]> {
-    const { rows } = await this.run(prepared(query.sql, values));
+    const { rows } = await this.run(query.sql, values);
     return namedRows(query, rows);
   }
 }
@@ -59,17 +58,13 @@ const MAX_TRIES = 3;
 
 /** The one way from a request to the database. Everything runs under the row policies. */
 export function createGateway(pool: pg.Pool, clock: Clock) {
-  const withSharedClient = shareConnections(pool);
+  const readAs = shareConnections(pool);
 
   /** Each statement is a transaction of its own, in a single round trip. */
   function read<Result>(session: Session, work: Work<Result>): Promise<Result> {
     const now = clock.now();
-    const identity: Identity = [session.id, now.toISOString(), 'false'];
-    return work(
-      new Caller(session, now, (query) =>
-        withSharedClient((client) => queryAs(client, identity, query))
-      )
-    );
+    const identity = { sessionId: session.id, now, changing: false };
+    return work(new Caller(session, now, (text, values) => readAs(identity, text, values)));
   }
 
   function transact<Result>(session: Session, work: Work<Result>): Promise<Result> {
@@ -77,10 +72,13 @@ export function createGateway(pool: pg.Pool, clock: Clock) {
       const now = clock.now();
       let open = true;
       // Once the transaction is over the connection is privileged again, so a late query must fail.
-      const run = (query: Prepared) =>
-        open ? client.query(query) : Promise.reject(new Error('The transaction has ended.'));
+      const run: Run = (text, values) =>
+        open
+          ? sendPrepared(client, text, values)
+          : Promise.reject(new Error('The transaction has ended.'));
       try {
-        await queryAs(client, [session.id, now.toISOString(), 'true'], prepared('begin'));
+        await readyForCallers(client);
+        await client.query(beginAs({ sessionId: session.id, now, changing: true }));
         const result = await work(new Caller(session, now, run)).finally(() => (open = false));
         await client.query('commit');
         return result;
