@@ -177,6 +177,14 @@ test.each([
   expect(await reachOfAll(statement)).toBe(none);
 });
 
+test('a member says only which item a listing shares, and with which Fold', async () => {
+  const { rows } = await sql`
+    select attname as name from pg_attribute where attrelid = 'item_visibility'::regclass
+      and has_column_privilege('folds_member', attrelid, attnum, 'insert, update')
+    order by attnum`.execute(world.db);
+  expect(rows).toEqual([{ name: 'item_id' }, { name: 'fold_id' }]);
+});
+
 const { rows: functions } = await sql<Record<string, unknown>>`
   select proname as name, prosecdef as "isDefiner", proconfig as settings,
     has_function_privilege('public', oid, 'execute') as "forAnyone",

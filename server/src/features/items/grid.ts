@@ -30,6 +30,7 @@ const gridPage = statement((db, { foldId, patterns, available, ...span }: Filter
     .$call(newestFirst(span, 'listedAt'));
 
   const { limit } = span;
+  // With no join or grouping between them, the aggregates get the rows in the subquery's order.
   return db
     .selectFrom(listed.as('card'))
     .select([
