@@ -10,8 +10,8 @@
 -- its caller cannot. Policies write `(select me())`, which runs once a statement and not once a row.
 -- The lengths of text are checked by the contract alone, as SQL cannot count what people see.
 --
--- Locks are taken in this order: the caller's account, Folds, items, then an item's listings, its
--- loans or their incidents. Several of one kind are taken in order of id.
+-- Locks are taken in this order: the caller's account, Folds, memberships, items, then an item's
+-- listings, its loans or their incidents. Several of one kind are taken in order of id.
 
 -- The role is shared by every database on the server, so it may be there already.
 do $$

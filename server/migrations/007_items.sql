@@ -35,7 +35,7 @@ create table item_visibility (
 
   -- Kept by `copy_card`, so that showing, searching or counting a Fold reads one run of an index,
   -- and not an item at a time. `hidden` is the item's `archived`.
-  hidden boolean not null default false,
+  hidden boolean not null default true,
   name text not null default '',
   search_name text not null default '',
   photo_path text collate "C" not null default '',
@@ -81,26 +81,16 @@ for each row execute function track_photo('photo_path');
 create policy seen_on_item on media for select
 using (exists (select from items where photo_path = media.path));
 
--- Every change to an item, its audience, its loans or its offer starts here.
+-- Every change to an item, its audience, its loans or its offer starts here. The key of a listing
+-- or a claim may lock the caller's membership later, so that is taken first.
 create function lock_item(item uuid) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
+  perform hold_my_folds();
   perform from items
   where id = item and (owner_id = me() or fold_ids && my_folds()) for no key update;
 end $$;
 grant execute on function lock_item to folds_member;
-
--- Left to the keys, a member's going would lock their listings first and their items second.
-create function lock_listed_items() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-  perform from items where id = any (array(
-    select item_id from item_visibility where (owner_id, fold_id) = (old.user_id, old.fold_id)
-  )) order by id for no key update;
-  return old;
-end $$;
-create trigger lock_listed_items before delete on memberships
-for each row execute function lock_listed_items();
 
 -- Argument: the column with the item's id.
 create function copy_audience() returns trigger
@@ -120,7 +110,7 @@ for each row execute function copy_audience('item_id');
 create trigger copy_audience after update of archived on items
 for each row when (old.archived <> new.archived) execute function copy_audience('id');
 
--- This also fills a new listing, since that changes the item's `fold_ids`.
+-- This also fills a new listing, since `copy_audience` then updates its item.
 create function copy_card() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare

@@ -107,6 +107,7 @@ using (exists (select from loans where item_photo_path = media.path));
 create function lock_loan(loan uuid) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
+  perform hold_my_folds();
   perform from items
   where id = (select item_id from loans where id = loan and me() in (owner_id, borrower_id))
   for no key update;
@@ -216,6 +217,35 @@ create trigger follow_audience after update of fold_ids on items
 for each row when (not old.fold_ids <@ new.fold_ids) execute function follow_audience();
 create trigger follow_deletion before delete on items for each row execute function follow_audience();
 
+-- Left to the keys, people's going would lock their listings before their items, and those before
+-- the items that they have asked for.
+create function lock_leavers_items(fold uuid, leavers uuid[]) returns void language plpgsql as $$
+begin
+  perform from items where id = any (array(
+    select item_id from item_visibility where owner_id = any (leavers) and fold_id = fold
+    union all
+    select item_id from loans where borrower_id = any (leavers) and is_open and state = 'requested'
+  )) order by id for no key update;
+end $$;
+
+create function await_member() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform lock_leavers_items(old.fold_id, array[old.user_id]);
+  return old;
+end $$;
+create trigger await_member before delete on memberships for each row execute function await_member();
+
+-- Triggers run in order of name, and this one must come before any that changes an item.
+create function await_members() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform lock_leavers_items(old.id,
+    array(select user_id from memberships where fold_id = old.id order by user_id for update));
+  return old;
+end $$;
+create trigger await_members before delete on folds for each row execute function await_members();
+
 create function follow_member() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
@@ -225,7 +255,6 @@ begin
     select id, fold_ids from items
     where id = any (array(
       select item_id from loans where borrower_id = old.user_id and is_open and state = 'requested'))
-    order by id for no key update
   loop
     perform drop_unseen_requests(item.id, item.fold_ids);
   end loop;

@@ -56,7 +56,6 @@ language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   gift items;
 begin
-  perform hold_my_folds();
   perform lock_item(item);
   if not exists (select from pass_claims where item_id = item and claimant_id = me() and handed_over) then
     perform refuse('conflict', 'This item has not been handed over to you.');
@@ -132,8 +131,6 @@ for each row when (new.archived and new.passing) execute function end_archived_o
 create function end_fold_offers() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  perform from items where id in (select item_id from pass_offers where fold_id = old.id)
-  order by id for no key update;
   delete from pass_offers where fold_id = old.id;
   return old;
 end $$;

@@ -1,31 +1,13 @@
-import { sql } from 'kysely';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
+import { queueFor } from '../../../test/queue';
 import { dayIn, loanAt, on, street } from '../../../test/scenes';
 import { onPostgres } from '../../../test/storage';
 import { startWorld } from '../../../test/world';
 
 const world = await startWorld();
 
-async function waiting() {
-  const { rows } = await sql`
-    select from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`.execute(world.db);
-  return rows.length;
-}
-
-/** Holds the item until every call is waiting, in the order given, and answers their statuses. */
-async function race(item, ...calls) {
-  const running: Promise<{ status: number }>[] = [];
-  await world.server.context.system.transaction(async (db) => {
-    await db.selectFrom('items').select('id').where('id', '=', item.id).forNoKeyUpdate().execute();
-    for (const call of calls) {
-      running.push(call());
-      await vi.waitUntil(async () => (await waiting()) === running.length, { timeout: 20_000 });
-    }
-  });
-  return (await Promise.all(running)).map(({ status }) => status);
-}
+const race = (item, ...calls) => queueFor(world, [item], ...calls);
 
 // The embedded database has one connection, so nothing in it can race.
 describe.runIf(onPostgres).each([

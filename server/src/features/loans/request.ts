@@ -4,7 +4,6 @@ import type { Api, InputOf, Loan } from '@folds/contract';
 
 import type { Caller } from '../../platform/database/gateway';
 import { found, invalidField } from '../../platform/errors';
-import { holdMyFolds } from '../folds/folds';
 import { lockItem, requireItemAction } from '../items/guard';
 
 import { getLoan } from './detail';
@@ -24,7 +23,6 @@ export async function requestLoan(
   { message, ...request }: InputOf<Api['requestLoan']>['body']
 ): Promise<Loan> {
   const { db } = caller;
-  await holdMyFolds(caller);
   const item = await lockItem(caller, request.itemId);
   found(
     await db

@@ -3,7 +3,6 @@ import type { Claim } from '@folds/contract';
 import type { Caller } from '../../platform/database/gateway';
 import type { Db } from '../../platform/database/kysely';
 import { personIn } from '../../platform/database/person';
-import { holdMyFolds } from '../folds/folds';
 import { getCard, lockItemFor } from '../items/guard';
 
 /** The row policies show the owner every claim, and anyone else only their own. */
@@ -26,7 +25,6 @@ export async function listClaims(caller: Caller, itemId: string): Promise<Claim[
 
 export async function claimItem(caller: Caller, itemId: string): Promise<Claim> {
   const { db } = caller;
-  await holdMyFolds(caller);
   await lockItemFor(caller, itemId, 'claims');
   await db
     .insertInto('passClaims')
