@@ -70,10 +70,12 @@ begin
   perform from folds where id = fold and id = any (my_folds()) for no key update;
 end $$;
 
--- Keeps the caller in all of their Folds until the transaction ends.
+-- Keeps the caller in their Folds, and in no others, until the transaction ends.
 create function hold_my_folds() returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
+  -- Founding and joining count towards a limit, and so lock this row first.
+  perform from users where id = me() for share;
   perform from memberships where user_id = me() order by fold_id for key share;
 end $$;
 

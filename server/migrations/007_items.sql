@@ -83,12 +83,13 @@ using (exists (select from items where photo_path = media.path));
 
 -- Every change to an item, its audience, its loans or its offer starts here. The key of a listing
 -- or a claim may lock the caller's membership later, so that is taken first.
-create function lock_item(item uuid) returns void
+create function lock_item(item uuid) returns boolean
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   perform hold_my_folds();
   perform from items
   where id = item and (owner_id = me() or fold_ids && my_folds()) for no key update;
+  return found;
 end $$;
 grant execute on function lock_item to folds_member;
 

@@ -50,7 +50,7 @@ begin
   perform from folds where id = any (my_folds()) order by id for no key update;
   perform from items where id = any (array(
     select id from items where owner_id = me()
-    union select item_id from loans where borrower_id = me() and is_open
+    union select item_id from loans where id = any (my_loans())
     union select item_id from pass_claims where claimant_id = me()
   )) order by id for no key update;
   perform from loans where id = any (my_loans()) order by id for no key update;

@@ -5,7 +5,7 @@ import type { ItemAction, ItemCard } from '@folds/contract';
 import type { Caller } from '../../platform/database/gateway';
 import { statement } from '../../platform/database/statement';
 import type { Param } from '../../platform/database/statement';
-import { conflict, forbidden, found } from '../../platform/errors';
+import { conflict, forbidden, found, notFound } from '../../platform/errors';
 
 import { cardColumns } from './card';
 
@@ -52,7 +52,11 @@ export function requireItemAction({ userId }: Caller, card: ItemCard, action: It
 }
 
 export async function lockItem(caller: Caller, id: string): Promise<ItemCard> {
-  await sql`select lock_item(${id})`.execute(caller.db);
+  const { locked } = await caller.db
+    .selectNoFrom(sql<boolean>`lock_item(${id})`.as('locked'))
+    .executeTakeFirstOrThrow();
+  // It may come into sight before the next statement, and would then be changed without its lock.
+  if (!locked) throw notFound();
   return getCard(caller, id);
 }
 

@@ -70,6 +70,16 @@ describe.runIf(onPostgres)('nothing deadlocks', async () => {
     expect(await statusesOf(items, ...leavings)).toEqual([204, 204]);
   });
 
+  test('when an item is deleted along with the account of someone who once borrowed it', async () => {
+    const { owner, borrower, item, ...scene } = await makeScene();
+    await loanAt('returned', { owner, borrower, item, ...scene });
+    const deletions = [
+      () => owner.attempt('deleteItem', on(item)),
+      () => borrower.attempt('deleteMe'),
+    ];
+    expect(await statusesOf([item], ...deletions)).toEqual([204, 204]);
+  });
+
   // Every change to an item goes on to its listings, so the other order could deadlock with any.
   test('since a removal waits for an item before it locks the item’s listings', async () => {
     const { item, remove } = await makeScene();

@@ -1,7 +1,9 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
-import { describe, expect, test } from 'vitest';
+import pg from 'pg';
+import { describe, expect, test, vi } from 'vitest';
 
+import { queueFor } from '../../../test/queue';
 import { admit, dayIn, foldOf, itemIn, on } from '../../../test/scenes';
 import { startWorld } from '../../../test/world';
 
@@ -31,11 +33,11 @@ describe.runIf(process.env.TEST_DATABASE_URL)('at the same moment', async () => 
   const tick = (item, { id }) => owner.call('updateItem', { ...on(item), body: { foldIds: [id] } });
   const remove = (person, { id } = fold) =>
     admin.call('removeMember', { params: { id, userId: person.id } });
-  const ask = (item) =>
+  const ask = (item, { id } = fold) =>
     borrower.attempt('requestLoan', {
       body: {
         itemId: item.id,
-        foldId: fold.id,
+        foldId: id,
         fromDate: dayIn(world, 1),
         untilDate: dayIn(world, 2),
       },
@@ -97,5 +99,28 @@ describe.runIf(process.env.TEST_DATABASE_URL)('at the same moment', async () => 
       expect((await borrower.call('listFoldItems', on(fold))).data).toEqual([]);
       await admit(admin, fold, owner);
     }
+  });
+
+  test('a Fold joined during a change is no part of it, as nothing keeps the caller there', async () => {
+    const joined = await foldOf(owner);
+    const item = await itemIn(owner, [fold, joined]);
+    const { code } = await owner.call('createInvite', on(joined));
+    const join = () => borrower.attempt('joinFold', { body: { code } });
+    expect(await queueFor(world, [item], () => ask(item, joined), join)).toEqual([404, 200]);
+  });
+
+  test('an item that is shared too late to be locked is not found', async () => {
+    const item = await itemIn(owner, [ownersAlone]);
+    const { query } = pg.Client.prototype;
+    using spy = vi.spyOn(pg.Client.prototype, 'query');
+    spy.mockImplementation(async function (...args) {
+      const answer = await query.apply(this, args);
+      if (!args[0].text?.includes('lock_item')) return answer;
+      spy.mockRestore();
+      await tick(item, fold);
+      return answer;
+    });
+    expect((await ask(item)).status).toBe(404);
+    expect((await ask(item)).status).toBe(201);
   });
 });
