@@ -10,6 +10,9 @@ const gzip = promisify(zlib.gzip);
 
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
 
+/** Without these, Metro keeps all that a library exports: https://docs.expo.dev/guides/tree-shaking */
+const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
+
 /**
  * Writes the .br and .gz twins that the server sends to browsers that take them.
  * @param {string} folder
@@ -43,7 +46,7 @@ export const web = (quick) => ({
     const exported = path.join(cwd, '.expo', 'web-export');
     // Expo exports only to a folder inside its project.
     const command = 'npx expo export --platform web --output-dir .expo/web-export';
-    if (!run(command, { cwd, stdio: ['ignore', 'ignore', 'inherit'] })) {
+    if (!run(command, { cwd, env: TREE_SHAKING, stdio: ['ignore', 'ignore', 'inherit'] })) {
       fail('The web app did not build.');
     }
     await fs.rm(path.join(exported, 'metadata.json'));
