@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { sql } from 'kysely';
-import { afterAll, describe, expect, inject, test } from 'vitest';
+import pg from 'pg';
+import { afterAll, beforeEach, describe, expect, inject, onTestFinished, test, vi } from 'vitest';
 
 import { makeStorage, onPostgres } from '../../../test/storage';
 import { systemClock } from '../clock';
@@ -35,15 +36,28 @@ const identity = async ({ db }) =>
   (await sql`select current_user as role, me() as id, pg_backend_pid() as connection`.execute(db))
     .rows[0];
 
+/** What the system finds on a connection, once that is back in the pool. */
+const leftOn = (connection) =>
+  vi.waitUntil(async () => {
+    const seen = await Promise.all(Array.from({ length: 10 }, () => identity(system)));
+    return seen.find((one) => one.connection === connection);
+  }, 10_000);
+
 describe.each(['read', 'change'] as const)('a %s', (access) => {
   const run = gateway[access];
 
   test('runs as the unprivileged role, and leaves no identity on its connection', async () => {
-    const before = await identity(system);
-    expect(await run(ada, identity)).toEqual({ ...before, role: 'folds_member', id: ada.userId });
-    expect(await identity(system)).toEqual({ ...before, id: null });
-    await expect(run(ada, ({ db }) => sql`select 1 / 0`.execute(db))).rejects.toThrow('zero');
-    expect(await identity(system)).toEqual({ ...before, id: null });
+    const { role } = await identity(system);
+    for (const divisor of [1, 0]) {
+      let seen;
+      const outcome = await run(ada, async (caller) => {
+        seen = await identity(caller);
+        await sql`select 1 / ${divisor}::int`.execute(caller.db);
+      }).catch(({ message }) => message);
+      expect(outcome).toBe(divisor ? undefined : 'division by zero');
+      expect(seen).toMatchObject({ role: 'folds_member', id: ada.userId });
+      expect(await leftOn(seen.connection)).toMatchObject({ role, id: null });
+    }
   });
 
   test('keeps its own identity among others', async () => {
@@ -141,6 +155,62 @@ test.runIf(onPostgres)('a read goes round others that are stuck', async () => {
     return waiting;
   });
   await Promise.all(stuck);
+});
+
+describe.runIf(onPostgres)('when the database', () => {
+  // Lets the lanes of earlier tests close.
+  beforeEach(() => sleep(PATIENCE_MS));
+
+  /** Fails the next message that matches before any of it has run, as a cancellation can. */
+  function cancelNext(pattern) {
+    const { query } = pg.Client.prototype;
+    const spy = vi.spyOn(pg.Client.prototype, 'query');
+    onTestFinished(() => spy.mockRestore());
+    let cancelled = false;
+    return spy.mockImplementation(function (text, ...rest) {
+      if (cancelled || !pattern.test(text)) return query.call(this, text, ...rest);
+      cancelled = true;
+      return query.call(this, 'select 1 / 0');
+    });
+  }
+
+  test('cancels the start of a read, the query behind it does not run', async () => {
+    const sent = cancelNext(/execute act_as/);
+    await expect(gateway.read(ada, identity)).rejects.toThrow('zero');
+    const query = sent.mock.calls.findIndex(([{ text }]) => text?.includes('current_user'));
+    await expect(sent.mock.results[query].value).rejects.toThrow('transaction is aborted');
+  });
+
+  test.each(['read', 'change'])(
+    'cancels the end of a %s, its connection is closed',
+    async (access) => {
+      cancelNext(/^(commit|rollback)$/);
+      const work = async (caller) => Promise.reject(await identity(caller));
+      const { connection } = await gateway[access](ada, work).catch((seen) => seen);
+      const alive = sql`select from pg_stat_activity where pid = ${connection}`;
+      await expect
+        .poll(async () => (await alive.execute(system.db)).rows, { timeout: 10_000 })
+        .toEqual([]);
+    }
+  );
+
+  test('drops a connection that reads share, the next read is answered', async () => {
+    const { connection } = await gateway.read(ada, identity);
+    const dropping = sql`select pg_terminate_backend(${connection})`.execute(system.db);
+    const reading = gateway.read(ada, ({ db }) => sql`select pg_sleep(10)`.execute(db));
+    await expect(reading).rejects.toThrow();
+    expect(await gateway.read(ada, identity)).toMatchObject({ id: ada.userId });
+    await dropping;
+  });
+});
+
+test('closing waits for a read that is under way', async () => {
+  const other = await makeStorage(inject('template'));
+  const database = await openDatabase(readConfig({ ...other.settings }), systemClock);
+  const reading = database.gateway.read(ada, identity).catch(({ hint }) => hint);
+  await new Promise(process.nextTick);
+  await database.close().finally(other.remove);
+  expect(await reading).toBe('signed_out');
 });
 
 test.each(['update users set display_name = null', 'select from users for update'])(

@@ -4,11 +4,11 @@ import type pg from 'pg';
 import type { Clock } from '../clock';
 import { codeOf } from '../errors';
 
-import { beginAs, readyForCallers } from './act-as';
+import { actAs, readyForCallers } from './act-as';
 import { kyselyOver, namedRows } from './kysely';
 import type { Db } from './kysely';
 import { shareConnections } from './lanes';
-import { withClient } from './pool';
+import { releaseAfter } from './pool';
 import { sendPrepared } from './prepared';
 
 /** Whose access token a request carries. */
@@ -67,27 +67,26 @@ export function createGateway(pool: pg.Pool, clock: Clock) {
     return work(new Caller(session, now, (text, values) => readAs(identity, text, values)));
   }
 
-  function transact<Result>(session: Session, work: Work<Result>): Promise<Result> {
-    return withClient(pool, async (client) => {
-      const now = clock.now();
-      let open = true;
-      // Once the transaction is over the connection is privileged again, so a late query must fail.
-      const run: Run = (text, values) =>
-        open
-          ? sendPrepared(client, text, values)
-          : Promise.reject(new Error('The transaction has ended.'));
-      try {
-        await readyForCallers(client);
-        await client.query(beginAs({ sessionId: session.id, now, changing: true }));
-        const result = await work(new Caller(session, now, run)).finally(() => (open = false));
-        await client.query('commit');
-        return result;
-      } catch (error) {
-        // It fails only if the connection is lost, which rolls back too, and `error` says why.
-        await client.query('rollback').catch(() => {});
-        throw error;
-      }
-    });
+  async function transact<Result>(session: Session, work: Work<Result>): Promise<Result> {
+    const client = await pool.connect();
+    const now = clock.now();
+    let open = true;
+    // Once the transaction is over the connection is privileged again, so a late query must fail.
+    const run: Run = (text, values) =>
+      open
+        ? sendPrepared(client, text, values)
+        : Promise.reject(new Error('The transaction has ended.'));
+    try {
+      await readyForCallers(client);
+      await client.query(`begin; ${actAs({ sessionId: session.id, now, changing: true })}`);
+      const result = await work(new Caller(session, now, run)).finally(() => (open = false));
+      await client.query('commit');
+      client.release();
+      return result;
+    } catch (error) {
+      await releaseAfter('rollback', client);
+      throw error;
+    }
   }
 
   /** All of the work is one transaction. One that loses a deadlock is run again from the top. */

@@ -44,14 +44,9 @@ export async function openPool(config: Config) {
   };
 }
 
-export async function withClient<Result>(
-  pool: pg.Pool,
-  use: (client: pg.PoolClient) => Promise<Result>
-) {
-  const client = await pool.connect();
-  try {
-    return await use(client);
-  } finally {
-    client.release();
-  }
-}
+/** Gives a connection back. One whose transaction would not end is closed, which rolls it back. */
+export const releaseAfter = (ending: 'commit' | 'rollback', client: pg.PoolClient) =>
+  client.query(ending).then(
+    () => client.release(),
+    (error: Error) => client.release(error)
+  );
