@@ -13,17 +13,26 @@
 -- Locks are taken in this order: the caller's account, Folds, memberships, items, then an item's
 -- listings, its loans or their incidents. Several of one kind are taken in order of id.
 
--- The role is shared by every database on the server, so it may be there already.
+-- The role is shared by every database on the server, so it may be there already, or be made or
+-- granted by another at this very moment.
 do $$
 begin
   if not exists (select from pg_roles where rolname = 'folds_member') then
-    create role folds_member nologin;
+    begin
+      create role folds_member nologin;
+    exception when duplicate_object or unique_violation then
+      -- This connection remembers the role as missing until it next opens a table.
+      perform from pg_auth_members;
+    end;
   end if;
   begin
     set local role folds_member;
     reset role;
   exception when insufficient_privilege then
-    grant folds_member to current_user;
+    begin
+      grant folds_member to current_user;
+    exception when unique_violation then null;
+    end;
   end;
 end $$;
 
